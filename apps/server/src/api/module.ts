@@ -1,0 +1,14 @@
+import type { Route } from '../http/endpoint';
+import type { Catalog } from '../services/context';
+import type { Job, Routine } from '../services/jobs';
+import type { Signable } from '../services/signing/signable';
+
+/** Everything that one resource adds to the server. */
+export interface ApiModule {
+  routes: Route[];
+  readers?: Catalog['readers'];
+  fieldPack?: Catalog['fieldPack'];
+  signables?: Signable[];
+  jobs?: Job[];
+  routines?: Routine[];
+}

@@ -1,0 +1,30 @@
+import { audits } from './audits/routes';
+import { auth } from './auth/routes';
+import { checklistTemplates } from './checklist-templates/routes';
+import { companies } from './companies/routes';
+import { dashboard } from './dashboard/routes';
+import { fieldPack } from './field-pack/routes';
+import { files } from './files/routes';
+import { findings } from './findings/routes';
+import { health } from './health/routes';
+import type { ApiModule } from './module';
+import { proofs } from './proofs/routes';
+import { sites } from './sites/routes';
+import { timeline } from './timeline/routes';
+import { users } from './users/routes';
+
+export const modules: ApiModule[] = [
+  audits,
+  auth,
+  checklistTemplates,
+  companies,
+  dashboard,
+  fieldPack,
+  files,
+  findings,
+  health,
+  proofs,
+  sites,
+  timeline,
+  users,
+];

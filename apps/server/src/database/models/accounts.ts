@@ -1,0 +1,33 @@
+import type { Role } from '@treile/domain';
+import { column, defineTable, idColumn, now, owned } from '../table';
+
+export const Organizations = defineTable('organizations', {
+  id: idColumn,
+  name: column.text,
+  createdAt: column.instant.default(now),
+});
+
+export const Credentials = defineTable('credentials', { id: idColumn, passwordHash: column.text });
+
+export const Users = defineTable('users', {
+  ...owned,
+  authUid: column.id,
+  name: column.text,
+  email: column.text,
+  rut: column.text.nullable(),
+  role: column.choice<Role>(),
+  active: column.boolean.default(true),
+});
+export type UserRow = InstanceType<typeof Users>;
+
+export const SignIns = defineTable('sign_ins', { ...owned, userId: column.id, expiresAt: column.instant });
+
+export const SecretLinks = defineTable('secret_links', {
+  tokenHash: column.text.key(),
+  orgId: column.id,
+  purpose: column.choice<'recovery'>(),
+  targetId: column.id,
+  expiresAt: column.instant,
+  spentAt: column.instant.nullable(),
+});
+export type SecretLinkRow = InstanceType<typeof SecretLinks>;

@@ -1,0 +1,7 @@
+export * from './accounts';
+export * from './audits';
+export * from './companies';
+export * from './files';
+export * from './findings';
+export * from './proofs';
+export * from './timeline';

@@ -1,0 +1,32 @@
+import { extname } from 'node:path';
+import express, { Router } from 'express';
+import { contentSecurityPolicy } from 'helmet';
+
+const CONTENT_HASH = /[.-][0-9a-f]{32}\./;
+
+/** Serves the exported web app. Its token lives in localStorage, so no script but its own may run. */
+export function exportedWebApp(directory: string): Router {
+  return Router()
+    .use(
+      contentSecurityPolicy({
+        directives: {
+          imgSrc: ["'self'", 'blob:', 'data:'],
+          connectSrc: ["'self'", 'blob:', 'data:'],
+          workerSrc: ["'self'", 'blob:'],
+          styleSrc: ["'self'", "'unsafe-inline'"],
+          fontSrc: ["'self'", 'data:'],
+          upgradeInsecureRequests: null,
+        },
+      }),
+    )
+    .use(
+      express.static(directory, {
+        setHeaders: (response, path) =>
+          response.set('Cache-Control', CONTENT_HASH.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+      }),
+    )
+    .get('/{*screen}', (request, response, next) => {
+      if (extname(request.path)) next();
+      else response.set('Cache-Control', 'no-cache').sendFile('index.html', { root: directory });
+    });
+}

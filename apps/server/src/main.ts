@@ -1,0 +1,31 @@
+import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { config as loadEnvFile } from 'dotenv';
+import { pino } from 'pino';
+import { exportedWebApp } from './http/webApp';
+import { startServer } from './server';
+import { smtpMailer } from './services/mail/mailer';
+import { startPdfRenderer } from './services/pdf/renderer';
+import { blame, readSettings, SettingsError } from './settings';
+
+async function main(): Promise<void> {
+  loadEnvFile({ quiet: true });
+  const settings = readSettings(process.env);
+  const logger = pino();
+  const seal = { p12: await readFile(settings.SEAL_P12_PATH), password: settings.SEAL_P12_PASSWORD };
+  const server = await startServer(settings, {
+    logger,
+    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    pdf: await startPdfRenderer(new URL('pdfWorker.js', import.meta.url), seal).catch(
+      blame('SEAL_P12_PATH and SEAL_P12_PASSWORD'),
+    ),
+    webApp: exportedWebApp(fileURLToPath(new URL('../../mobile/dist', import.meta.url))),
+  });
+  logger.info(`Treile is listening on ${settings.HOST}:${server.port}`);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof SettingsError ? `Treile cannot start.\n${error.message}` : error);
+  process.exit(1);
+});

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdir } from 'node:fs/promises';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import compression from 'compression';
+import express, { type Express, type Request, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import { pinoHttp } from 'pino-http';
+import { modules } from './api/modules';
+import { connect, migrate } from './database/connection';
+import { apiRouter } from './http/apiRouter';
+import { publicPages } from './pages/router';
+import type { Catalog, Services } from './services/context';
+import { incomingDir } from './services/files/store';
+import { runJobs } from './services/jobs';
+import { blame, type Settings } from './settings';
+
+/** What an entry point hands in. */
+export interface Parts extends Pick<Services, 'mailer' | 'pdf' | 'logger'> {
+  webApp?: RequestHandler;
+}
+
+export interface RunningServer {
+  services: Services;
+  http: Server;
+  port: number;
+  stop: () => Promise<void>;
+}
+
+const catalog: Catalog = {
+  readers: Object.assign({}, ...modules.map((module) => module.readers)),
+  fieldPack: Object.assign({}, ...modules.map((module) => module.fieldPack)),
+  signables: Object.fromEntries(
+    modules.flatMap((module) => module.signables ?? []).map((signable) => [signable.kind, signable]),
+  ),
+};
+
+/** Outside the API a path may end in a secret, and any query may hold what someone searched for. */
+function loggedPath(url: string): string {
+  const [path = ''] = url.split('?');
+  return path.startsWith('/api/') ? path : path.split('/', 2).join('/');
+}
+
+function buildApp(services: Services, { TRUST_PROXY }: Settings, webApp?: RequestHandler): Express {
+  const app = express();
+  app.set('etag', false);
+  if (TRUST_PROXY) app.set('trust proxy', /^\d+$/.test(TRUST_PROXY) ? Number(TRUST_PROXY) : TRUST_PROXY);
+  app.use(
+    pinoHttp({
+      logger: services.logger,
+      genReqId: () => randomUUID(),
+      serializers: {
+        req: ({ id, method, url }: Request) => ({ id, method, path: loggedPath(url) }),
+        res: ({ statusCode }: { statusCode: number }) => ({ statusCode }),
+      },
+    }),
+  );
+  app.use(helmet(), compression());
+  app.use(
+    '/api',
+    apiRouter(
+      services,
+      modules.flatMap((module) => module.routes),
+    ),
+  );
+  app.use(publicPages(services));
+  if (webApp) app.use(webApp);
+  return app;
+}
+
+/** Migrates the database, starts the jobs and listens. Stopping also closes the parts that were handed in. */
+export async function startServer(settings: Settings, { webApp, ...parts }: Parts): Promise<RunningServer> {
+  const db = connect(settings.DATABASE_URL);
+  const services: Services = {
+    ...parts,
+    db,
+    catalog,
+    publicUrl: settings.PUBLIC_URL,
+    jwtSecret: settings.JWT_SECRET,
+    filesDir: settings.FILES_DIR,
+  };
+  await mkdir(incomingDir(services), { recursive: true }).catch(blame('FILES_DIR'));
+  await db.authenticate().catch(blame('DATABASE_URL'));
+  await migrate(db);
+  const runner = await runJobs(
+    services,
+    settings.DATABASE_URL,
+    modules.flatMap((module) => module.jobs ?? []),
+    modules.flatMap((module) => module.routines ?? []),
+  );
+  const http = createServer(buildApp(services, settings, webApp)).listen(settings.PORT, settings.HOST);
+  await once(http, 'listening').catch(blame('HOST and PORT'));
+
+  return {
+    services,
+    http,
+    port: (http.address() as AddressInfo).port,
+    async stop() {
+      await Promise.all([once(http.close(), 'close'), runner.stop()]);
+      parts.mailer.close();
+      await Promise.all([parts.pdf.close(), db.close()]);
+    },
+  };
+}

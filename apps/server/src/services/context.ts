@@ -1,0 +1,60 @@
+import type { EntityType, Instant, Permission, TimelineData, User } from '@treile/domain';
+import type { Logger } from 'pino';
+import type { Sequelize, Transaction } from 'sequelize';
+import type { Mailer } from './mail/mailer';
+import type { PdfRenderer } from './pdf/request';
+import type { Signable } from './signing/signable';
+
+/** Whether the caller may read a record, and with it the record's timeline and files. */
+export type Reader = Permission | ((call: Call, id: string) => Promise<boolean>);
+
+/** One collection of what a device downloads to work in a company with no signal. */
+export interface PackPart {
+  permission: Permission;
+  load: (call: Call, companyId: string) => Promise<{ id: string }[]>;
+}
+
+/** What the modules tell the shared mechanisms about their records. */
+export interface Catalog {
+  readers: Partial<Record<EntityType, Reader>>;
+  signables: Partial<Record<EntityType, Signable>>;
+  fieldPack: Record<string, PackPart>;
+}
+
+export interface Services {
+  db: Sequelize;
+  publicUrl: string;
+  jwtSecret: string;
+  filesDir: string;
+  mailer: Mailer;
+  pdf: PdfRenderer;
+  logger: Logger;
+  catalog: Catalog;
+}
+
+/** Confines lookups to one organization. Inside a write, every query must pass `transaction`. */
+export interface Scope {
+  services: Services;
+  orgId: string;
+  transaction?: Transaction;
+}
+
+/** One transaction, with the timeline entries that it will append. */
+export interface Work extends Scope {
+  transaction: Transaction;
+  /** When the person did it, never later than now. */
+  deviceAt: Instant;
+  log: (entityType: EntityType, entityId: string, action: string, data?: TimelineData) => void;
+}
+
+export interface Origin {
+  ip: string;
+  device: string;
+}
+
+export interface Call extends Scope, Origin {
+  user: User;
+  signInId: string;
+}
+
+export type WriteCall = Call & Work;

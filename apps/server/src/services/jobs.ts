@@ -1,0 +1,79 @@
+import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
+import type { Scope, Services } from './context';
+import { sql } from './sql';
+
+/** Background work on one record. It may run more than once, so it must be safe to repeat. */
+export interface Job {
+  name: string;
+  run: (scope: Scope, recordId: string) => Promise<void>;
+}
+
+/** Background work on a timetable, run by one process at a time. */
+export interface Routine {
+  name: string;
+  /** A crontab pattern, in UTC. */
+  match: string;
+  run: (services: Services) => Promise<void>;
+}
+
+interface Payload {
+  orgId: string;
+  recordId: string;
+}
+
+// The most that the queue can count. Its backoff levels off at six hours, so this is decades.
+const MAX_ATTEMPTS = 32_767;
+const ATTEMPTS_BEFORE_FAILING = 2;
+
+/** Joins the scope's transaction. Starting a job that is already waiting runs it now, once. */
+export async function startJob(scope: Scope, job: Job, recordIds: string | string[], runAt?: Date): Promise<void> {
+  const ids = [...new Set([recordIds].flat())];
+  if (ids.length === 0) return;
+  await sql(
+    scope,
+    `SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
+       SELECT ($name::text, json_build_object('orgId', $orgId::text, 'recordId', id), NULL, $runAt::timestamptz,
+         ${MAX_ATTEMPTS}, $name || ':' || id, NULL, NULL)::graphile_worker.job_spec
+       FROM unnest($ids::text[]) AS id))`,
+    { name: job.name, orgId: scope.orgId, ids, runAt: runAt ?? null },
+  );
+}
+
+/** Of these records, the ones whose job keeps failing. */
+export async function failingJobs(scope: Scope, job: Job, recordIds: string[]): Promise<Set<string>> {
+  if (recordIds.length === 0) return new Set();
+  const rows = await sql<{ id: string }>(
+    scope,
+    `SELECT record.id FROM unnest($recordIds::text[]) AS record(id)
+     JOIN graphile_worker.jobs ON key = $name || ':' || record.id
+     WHERE attempts >= ${ATTEMPTS_BEFORE_FAILING} AND last_error IS NOT NULL`,
+    { name: job.name, recordIds },
+  );
+  return new Set(rows.map((row) => row.id));
+}
+
+export function runJobs(
+  services: Services,
+  connectionString: string,
+  jobs: Job[],
+  routines: Routine[],
+): Promise<Runner> {
+  const tasks: [string, Task][] = [
+    ...jobs.map(({ name, run }): [string, Task] => [
+      name,
+      (payload) => run({ services, orgId: (payload as Payload).orgId }, (payload as Payload).recordId),
+    ]),
+    ...routines.map(({ name, run }): [string, Task] => [name, () => run(services)]),
+  ];
+  return run({
+    connectionString,
+    concurrency: 4,
+    maxPoolSize: 4,
+    noHandleSignals: true,
+    taskList: Object.fromEntries(tasks),
+    parsedCronItems: parseCronItems(
+      routines.map(({ name, match }) => ({ task: name, match, options: { backfillPeriod: 0, jobKey: name } })),
+    ),
+    logger: new Logger(() => (level, message) => services.logger[level === 'error' ? 'error' : 'debug'](message)),
+  });
+}

@@ -1,0 +1,143 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { EntityType, Instant } from '@treile/domain';
+import {
+  Op,
+  Transaction,
+  UniqueConstraintError,
+  type Attributes,
+  type CreationAttributes,
+  type FindOptions,
+  type Model,
+  type ModelStatic,
+} from 'sequelize';
+import type { Scope, Work } from './context';
+import { problems } from './problem';
+
+export type OwnedRow = Model & { id: string; orgId: string };
+
+/** The organization's rows that match `options`. */
+export function findAllOwned<Row extends OwnedRow>(
+  { orgId, transaction }: Scope,
+  table: ModelStatic<Row>,
+  options: FindOptions<Attributes<Row>> = {},
+): Promise<Row[]> {
+  return table.findAll({
+    ...options,
+    where: { [Op.and]: [{ orgId }, options.where ?? {}] },
+    transaction,
+  } as FindOptions);
+}
+
+/** Another organization's record is a 404, like one that does not exist. */
+export async function findOwned<Row extends OwnedRow>(
+  scope: Scope,
+  table: ModelStatic<Row>,
+  id: string,
+  options: FindOptions<Attributes<Row>> = {},
+): Promise<Row> {
+  const [row] = await findAllOwned(scope, table, {
+    ...options,
+    where: { [Op.and]: [{ id }, options.where ?? {}] },
+  } as FindOptions);
+  if (!row) throw problems.notFound();
+  return row;
+}
+
+/** Like `findOwned`, and other writers of the record wait until this one commits. */
+export function lockOwned<Row extends OwnedRow>(
+  work: Work,
+  table: ModelStatic<Row>,
+  id: string,
+  options: FindOptions<Attributes<Row>> = {},
+): Promise<Row> {
+  return findOwned(work, table, id, { ...options, lock: Transaction.LOCK.NO_KEY_UPDATE });
+}
+
+/** Checks ids that came inside a body. */
+export async function assertOwned<Row extends OwnedRow>(
+  scope: Scope,
+  table: ModelStatic<Row>,
+  ids: string[],
+  where: Partial<Attributes<Row>> = {},
+): Promise<void> {
+  const id = [...new Set(ids)];
+  if (id.length === 0) return;
+  const found = await findAllOwned(scope, table, {
+    where: { ...where, id },
+    attributes: ['id'],
+    raw: true,
+  } as FindOptions);
+  if (found.length < id.length) throw problems.notFound();
+}
+
+export async function createRecord<Row extends OwnedRow>(
+  work: Work,
+  entityType: EntityType,
+  table: ModelStatic<Row>,
+  values: Omit<CreationAttributes<Row>, 'orgId'>,
+): Promise<Row> {
+  const row = await table.create({ ...values, orgId: work.orgId } as unknown as CreationAttributes<Row>, {
+    transaction: work.transaction,
+  });
+  work.log(entityType, row.id, 'created', { after: values });
+  return row;
+}
+
+/** Saves and logs the values that differ. Returns whether there were any. */
+export async function updateRecord<Row extends OwnedRow>(
+  work: Work,
+  entityType: EntityType,
+  row: Row,
+  values: Partial<Attributes<Row>>,
+  action = 'updated',
+): Promise<boolean> {
+  const changes = Object.entries(values).filter(
+    ([name, value]) => value !== undefined && !isDeepStrictEqual(value, row.get(name)),
+  );
+  if (changes.length === 0) return false;
+  const before = Object.fromEntries(changes.map(([name]) => [name, row.get(name)]));
+  const after = Object.fromEntries(changes);
+  await row.update(after, { transaction: work.transaction });
+  work.log(entityType, row.id, action, { before, after });
+  return true;
+}
+
+export async function setArchived(
+  work: Work,
+  entityType: EntityType,
+  row: OwnedRow & { archivedAt: Instant | null },
+  archived: boolean,
+): Promise<void> {
+  if (archived === (row.archivedAt !== null)) return;
+  await updateRecord(
+    work,
+    entityType,
+    row,
+    { archivedAt: archived ? work.deviceAt : null },
+    archived ? 'archived' : 'unarchived',
+  );
+}
+
+/** For `.catch`: turns a broken unique rule into a message at `field`. */
+export function onDuplicate(field: string, message: string): (error: unknown) => never {
+  return (error) => {
+    throw error instanceof UniqueConstraintError && !('id' in error.fields)
+      ? problems.duplicate(message, field)
+      : error;
+  };
+}
+
+export function pick<Source, Key extends keyof Source>(source: Source, keys: readonly Key[]): Pick<Source, Key> {
+  return Object.fromEntries(keys.map((key) => [key, source[key]])) as Pick<Source, Key>;
+}
+
+export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

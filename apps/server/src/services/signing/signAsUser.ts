@@ -1,0 +1,48 @@
+import { EMPTY_SIGNATURE_MESSAGE, type SignedContent, type SignInput } from '@treile/domain';
+import { Users } from '../../database/models';
+import type { WriteCall } from '../context';
+import { attachImages } from '../files/attachments';
+import { showsSignature } from '../files/images';
+import { previewPath } from '../files/store';
+import { problems } from '../problem';
+import { lockOwned, updateRecord } from '../records';
+import { acceptContent } from './acceptContent';
+import { issueProof, type SignedRecord } from './proofs';
+import type { Signable } from './signable';
+
+interface Signing {
+  signable: Signable;
+  record: SignedRecord;
+  /** The record's content as it stands on the server. */
+  current: SignedContent;
+  /** The signer's part in the record, printed under their name. */
+  capacity: string;
+}
+
+/** A user's RUT is asked once and remembered. */
+async function signerRut(call: WriteCall, given: string | undefined): Promise<string> {
+  const rut = given ?? call.user.rut;
+  if (!rut) throw problems.invalid('Escriba su RUT para firmar.', 'rut');
+  if (rut !== call.user.rut) await updateRecord(call, 'user', await lockOwned(call, Users, call.user.id), { rut });
+  return rut;
+}
+
+/** Signs a record whose only signer is the caller. The record must be locked. */
+export async function signAsUser(
+  call: WriteCall,
+  { signable, record, current, capacity }: Signing,
+  input: SignInput,
+): Promise<void> {
+  const { user, ip, device, deviceAt: signedAt } = call;
+  const { signatureKey } = input;
+  const [drawing] = await attachImages(call, signable.kind, record.id, [signatureKey]);
+  if (!drawing || !(await showsSignature(previewPath(call.services, drawing)))) {
+    throw problems.invalid(EMPTY_SIGNATURE_MESSAGE, 'signatureKey');
+  }
+  const content = await acceptContent(call, current, input.content);
+  const signer = { signerName: user.name, signerRut: await signerRut(call, input.rut) };
+  const { contentHash } = await issueProof(call, signable, record, content, [
+    { ...signer, signerEmail: user.email, capacity, signatureKey, signedAt, ip, device },
+  ]);
+  call.log(signable.kind, record.id, 'signed', { ...signer, contentHash, signatureSha256: drawing.sha256 });
+}

@@ -1,0 +1,36 @@
+import type { Instant } from '@treile/domain';
+import { now } from '../../database/table';
+import type { Scope, Work } from '../context';
+import { appendEntries, type NewEntry } from './chain';
+
+export interface Author {
+  /** Null for a person with no account. */
+  id: string | null;
+  name: string;
+  deviceAt?: Instant;
+}
+
+/** Runs `act` in one transaction that ends by appending what it logged. With no author, Treile itself acts. */
+export function runWork<Result>(
+  { services, orgId }: Scope,
+  author: Author | null,
+  act: (work: Work) => Promise<Result>,
+): Promise<Result> {
+  return services.db.transaction(async (transaction) => {
+    const startedAt = now();
+    const deviceAt = author?.deviceAt && author.deviceAt < startedAt ? author.deviceAt : startedAt;
+    const byline = { actorId: author?.id ?? null, actorName: author?.name ?? null, deviceAt };
+    const entries: NewEntry[] = [];
+    const work: Work = {
+      services,
+      orgId,
+      transaction,
+      deviceAt,
+      log: (entityType, entityId, action, data = {}) =>
+        void entries.push({ entityType, entityId, action, data, ...byline }),
+    };
+    const result = await act(work);
+    await appendEntries(work, entries);
+    return result;
+  });
+}

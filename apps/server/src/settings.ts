@@ -1,0 +1,52 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { number, object, string, ValidationError, type InferType, type StringSchema } from 'yup';
+
+const given = string().required('${path} is not set.');
+const directory = given.transform((path: string) => path && resolve(path));
+
+function address(...protocols: string[]): StringSchema<string> {
+  const message = `\${path} must be an address that starts with ${protocols.map((name) => `${name}://`).join(' or ')}.`;
+  return given.test(
+    'address',
+    message,
+    (value) => !value || (URL.canParse(value) && protocols.includes(new URL(value).protocol.slice(0, -1))),
+  );
+}
+
+const badPort = '${path} must be a number from 0 to 65535.';
+
+const settingsSchema = object({
+  DATABASE_URL: address('postgres', 'postgresql'),
+  HOST: string().default('127.0.0.1'),
+  PORT: number().typeError(badPort).integer(badPort).min(0, badPort).max(65_535, badPort).default(3000),
+  PUBLIC_URL: address('https', 'http').transform((url: string) => url.replace(/\/+$/, '')),
+  JWT_SECRET: given.min(32, '${path} must have at least 32 characters.'),
+  SMTP_URL: address('smtps', 'smtp'),
+  MAIL_FROM: given.matches(/\S@\S/, '${path} must hold an e-mail address.'),
+  FILES_DIR: directory,
+  SEAL_P12_PATH: given.test('exists', '${path} names a file that does not exist.', (path) => !path || existsSync(path)),
+  SEAL_P12_PASSWORD: given,
+  TRUST_PROXY: string(),
+});
+
+export type Settings = InferType<typeof settingsSchema>;
+
+/** A setting that the operator must fix. It is printed with no stack. */
+export class SettingsError extends Error {}
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const filled = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  try {
+    return settingsSchema.validateSync(filled, { stripUnknown: true, abortEarly: false });
+  } catch (error) {
+    throw error instanceof ValidationError ? new SettingsError(error.errors.join('\n')) : error;
+  }
+}
+
+/** For `.catch`: blames a failure at start on the settings that led to it. */
+export function blame(names: string): (error: Error) => never {
+  return (error) => {
+    throw new SettingsError(`Check ${names}: ${error.message || error.name}`);
+  };
+}

@@ -1,0 +1,29 @@
+export const roleLabels = {
+  admin: 'Administrador',
+  specialist: 'Prevencionista',
+  hr: 'Recursos humanos',
+  member: 'Integrante de comité',
+} as const;
+export type Role = keyof typeof roleLabels;
+
+const prevention: Role[] = ['admin', 'specialist'];
+const staff: Role[] = [...prevention, 'hr'];
+const everyone: Role[] = [...staff, 'member'];
+
+/** Which roles may take each action in each module. A module's `visible` rule narrows it to records. */
+const table = {
+  account: { use: everyone },
+  companies: { read: everyone, readAll: staff, edit: prevention },
+  audits: { read: staff, edit: prevention, sign: prevention },
+  findings: { read: everyone, readAll: staff, edit: prevention },
+  dashboard: { read: staff },
+} satisfies Record<string, Record<string, Role[]>>;
+
+type Table = typeof table;
+export type Permission = { [Module in keyof Table]: `${Module}.${keyof Table[Module] & string}` }[keyof Table];
+
+export function can(role: Role, permission: Permission): boolean {
+  const [module, action] = permission.split('.') as [keyof Table, string];
+  const actions: Record<string, Role[]> = table[module];
+  return actions[action]?.includes(role) ?? false;
+}

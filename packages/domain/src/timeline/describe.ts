@@ -1,0 +1,53 @@
+import { auditWording } from '../audits/wording';
+import { companyWording, siteWording } from '../companies';
+import { findingWording } from '../findings';
+import type { EntryDescription, FieldWording, NameLookup, TimelineData, TimelineEntry, TimelineWording } from './entry';
+
+const wordings = {
+  organization: { noun: 'la organización', fields: { name: 'Nombre' } },
+  user: {
+    noun: 'la cuenta',
+    fields: { name: 'Nombre', rut: 'RUT' },
+    actions: { password_changed: () => ({ sentence: 'cambió su contraseña' }) },
+  },
+  company: companyWording,
+  site: siteWording,
+  checklist_template: { noun: 'la lista de verificación', fields: { name: 'Nombre' } },
+  audit: auditWording,
+  finding: findingWording,
+} satisfies Record<string, TimelineWording>;
+
+export type EntityType = keyof typeof wordings;
+
+const sharedSentences: Record<string, (noun: string, data: TimelineData) => string> = {
+  created: (noun) => `creó ${noun}`,
+  deleted: (noun) => `eliminó ${noun}`,
+  archived: (noun) => `archivó ${noun}`,
+  unarchived: (noun) => `desarchivó ${noun}`,
+  signed: (noun) => `firmó ${noun}`,
+  sealed: (_noun, data) => `selló el PDF con el folio ${String(data.folio)}`,
+  versioned: (_noun, data) => `creó la versión ${String(data.version)}`,
+};
+
+function describeChanges({ fields }: TimelineWording, { before, after }: TimelineData, nameOf: NameLookup): string[] {
+  if (!before || !after) return [];
+  return Object.entries(fields)
+    .filter(([name]) => name in after)
+    .map(([name, wording]) => {
+      const { label, show }: FieldWording = typeof wording === 'string' ? { label: wording, show: String } : wording;
+      const shown = (value: unknown): string => ((value ?? '') === '' ? 'sin dato' : show(String(value), nameOf));
+      return `${label}: ${shown(after[name])} (antes: ${shown(before[name])})`;
+    });
+}
+
+/** An entry as a sentence with its details, for people. */
+export function describeEntry(entry: TimelineEntry, nameOf: NameLookup): Required<EntryDescription> {
+  const wording: TimelineWording = wordings[entry.entityType as EntityType];
+  const own = wording.actions?.[entry.action]?.(entry.data, nameOf);
+  const sentence =
+    own?.sentence ?? sharedSentences[entry.action]?.(wording.noun, entry.data) ?? `modificó ${wording.noun}`;
+  return {
+    sentence: `${entry.actorName ?? 'Treile'} ${sentence}`,
+    details: own?.details ?? describeChanges(wording, entry.data, nameOf),
+  };
+}
