@@ -32,3 +32,9 @@ export interface PdfRenderer {
   render: (request: PdfRequest) => Promise<Uint8Array>;
   close: () => Promise<void>;
 }
+
+/** The server's certificate and private key, as a PKCS #12 file. */
+export interface Seal {
+  p12: Uint8Array;
+  password: string;
+}

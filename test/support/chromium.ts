@@ -1,0 +1,20 @@
+import which from 'which';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ||
+  which.sync('chromium', { nothrow: true }) ||
+  which.sync('chromium-browser', { nothrow: true });
+if (!executablePath) throw new Error('Chromium was not found. Put it on PATH, or name it in CHROMIUM_PATH.');
+
+/** For Playwright's `launch`: the installed Chromium, kept from calling home. */
+export const chromiumLaunchOptions = {
+  executablePath,
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--no-first-run',
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+  ],
+};
