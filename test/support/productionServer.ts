@@ -23,7 +23,7 @@ const MAIN = fileURLToPath(new URL('../../apps/server/dist/main.js', import.meta
 /** The built server in a process of its own, as `npm start` runs it. */
 export async function startProductionServer(given: InstallationOptions = {}): Promise<ProductionServer> {
   if (!existsSync(MAIN)) throw new Error('The server is not built. Run `npm run build` first.');
-  const seal = given.env?.SEAL_P12_PATH ? undefined : await makeTestSeal();
+  const seal = given.env?.SEAL_P12_PATH ? undefined : makeTestSeal();
   const { remove, ...installation } = await prepareInstallation(given);
   const { env } = installation;
   if (seal) {

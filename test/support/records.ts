@@ -12,11 +12,13 @@ import {
   type ChecklistTemplate,
   type Company,
   type CompanyInput,
+  type Finding,
   type Proof,
   type Result,
   type Role,
   type SignInput,
   type Site,
+  type TimelineEntry,
 } from '@treile/domain';
 import { logIn, uniqueEmail, type Account } from './client';
 import type { TestDatabase } from './database';
@@ -127,4 +129,16 @@ export async function createUser(
     [admin.user.id, admin.user.orgId, name, email, role],
   );
   return logIn(admin.url, email, password);
+}
+
+export async function timelineOf(account: Account, { id }: { id: string }): Promise<TimelineEntry[]> {
+  return (await account.get(`/timeline?entityId=${id}&limit=200`)).items;
+}
+
+export async function actionsOn(account: Account, record: { id: string }): Promise<string[]> {
+  return (await timelineOf(account, record)).map(({ action }) => action);
+}
+
+export async function findingsIn(account: Account, { companyId }: { companyId: string }): Promise<Finding[]> {
+  return (await account.get(`/findings?companyId=${companyId}&limit=200`)).items;
 }

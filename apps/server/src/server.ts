@@ -5,6 +5,7 @@ import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import compression from 'compression';
 import express, { type Express, type Request, type RequestHandler } from 'express';
+import type { Runner } from 'graphile-worker';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { modules } from './api/modules';
@@ -45,7 +46,11 @@ function loggedPath(url: string): string {
 function buildApp(services: Services, { TRUST_PROXY }: Settings, webApp?: RequestHandler): Express {
   const app = express();
   app.set('etag', false);
-  if (TRUST_PROXY) app.set('trust proxy', /^\d+$/.test(TRUST_PROXY) ? Number(TRUST_PROXY) : TRUST_PROXY);
+  try {
+    if (TRUST_PROXY) app.set('trust proxy', /^\d+$/.test(TRUST_PROXY) ? Number(TRUST_PROXY) : TRUST_PROXY);
+  } catch (error) {
+    blame('TRUST_PROXY')(error as Error);
+  }
   app.use(
     pinoHttp({
       logger: services.logger,
@@ -69,7 +74,7 @@ function buildApp(services: Services, { TRUST_PROXY }: Settings, webApp?: Reques
   return app;
 }
 
-/** Migrates the database, starts the jobs and listens. Stopping also closes the parts that were handed in. */
+/** Migrates the database, starts the jobs and listens. A stop or a failed start closes the parts handed in. */
 export async function startServer(settings: Settings, { webApp, ...parts }: Parts): Promise<RunningServer> {
   const db = connect(settings.DATABASE_URL);
   const services: Services = {
@@ -80,26 +85,30 @@ export async function startServer(settings: Settings, { webApp, ...parts }: Part
     jwtSecret: settings.JWT_SECRET,
     filesDir: settings.FILES_DIR,
   };
-  await mkdir(incomingDir(services), { recursive: true }).catch(blame('FILES_DIR'));
-  await db.authenticate().catch(blame('DATABASE_URL'));
-  await migrate(db);
-  const runner = await runJobs(
-    services,
-    settings.DATABASE_URL,
-    modules.flatMap((module) => module.jobs ?? []),
-    modules.flatMap((module) => module.routines ?? []),
-  );
-  const http = createServer(buildApp(services, settings, webApp)).listen(settings.PORT, settings.HOST);
-  await once(http, 'listening').catch(blame('HOST and PORT'));
+  const http = createServer();
+  let runner: Runner | undefined;
 
-  return {
-    services,
-    http,
-    port: (http.address() as AddressInfo).port,
-    async stop() {
-      await Promise.all([once(http.close(), 'close'), runner.stop()]);
-      parts.mailer.close();
-      await Promise.all([parts.pdf.close(), db.close()]);
-    },
-  };
+  async function stop(): Promise<void> {
+    await Promise.all([once(http.close(), 'close'), runner?.stop()]);
+    parts.mailer.close();
+    await Promise.all([parts.pdf.close(), db.close()]);
+  }
+
+  try {
+    http.on('request', buildApp(services, settings, webApp));
+    await mkdir(incomingDir(services), { recursive: true }).catch(blame('FILES_DIR'));
+    await db.authenticate().catch(blame('DATABASE_URL'));
+    await migrate(db);
+    runner = await runJobs(
+      services,
+      settings.DATABASE_URL,
+      modules.flatMap((module) => module.jobs ?? []),
+      modules.flatMap((module) => module.routines ?? []),
+    );
+    await once(http.listen(settings.PORT, settings.HOST), 'listening').catch(blame('HOST and PORT'));
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { services, http, port: (http.address() as AddressInfo).port, stop };
 }

@@ -60,7 +60,7 @@ export const field = {
       cleaned((value) => value.toLowerCase() || null),
       isId,
       'El identificador no es válido.',
-    ),
+    ).meta({ isId: true }),
 
   rut: (): StringSchema =>
     checked(

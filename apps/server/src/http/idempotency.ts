@@ -1,9 +1,17 @@
+import { storableText } from '@treile/domain';
 import type { WriteCall } from '../services/context';
 import { hashJson } from '../services/hash';
 import { problems } from '../services/problem';
 import { sql } from '../services/sql';
 
 const MAX_KEY_LENGTH = 200;
+
+/** Canonical JSON has no form for half an emoji, which pasted text can hold. */
+function hashRequest(request: unknown): string {
+  return hashJson(
+    JSON.parse(JSON.stringify(request), (_key, value) => (typeof value === 'string' ? storableText(value) : value)),
+  );
+}
 
 /**
  * Runs `act` once per user and key, and gives every repeat the same record id. Copies that arrive together queue on the
@@ -18,7 +26,7 @@ export async function once(
   if (!key) return act();
   if (key.length > MAX_KEY_LENGTH) throw problems.invalid('La clave de idempotencia es demasiado larga.');
   const bind = { userId: call.user.id, key };
-  const requestHash = hashJson(request);
+  const requestHash = hashRequest(request);
   const [claim] = await sql<{ requestHash: string; recordId: string | null }>(
     call,
     `INSERT INTO idempotency_keys VALUES ($userId, $key, $requestHash)

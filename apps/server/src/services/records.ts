@@ -10,6 +10,7 @@ import {
   type Model,
   type ModelStatic,
 } from 'sequelize';
+import { TimelineEntries } from '../database/models';
 import type { Scope, Work } from './context';
 import { problems } from './problem';
 
@@ -70,12 +71,18 @@ export async function assertOwned<Row extends OwnedRow>(
   if (found.length < id.length) throw problems.notFound();
 }
 
+/** Devices choose ids, and a party's earlier names are looked up by id: no record may take on another's history. */
+async function assertNoHistory({ orgId, transaction }: Scope, entityId: string): Promise<void> {
+  if (await TimelineEntries.count({ where: { orgId, entityId }, transaction })) throw problems.duplicate();
+}
+
 export async function createRecord<Row extends OwnedRow>(
   work: Work,
   entityType: EntityType,
   table: ModelStatic<Row>,
   values: Omit<CreationAttributes<Row>, 'orgId'>,
 ): Promise<Row> {
+  if (values.id) await assertNoHistory(work, values.id);
   const row = await table.create({ ...values, orgId: work.orgId } as unknown as CreationAttributes<Row>, {
     transaction: work.transaction,
   });

@@ -34,16 +34,27 @@ export function editAnswers(answers: Answer[], edits: AnswerEdit[]): Answer[] {
   return [...byItem.values()];
 }
 
+function mergePhotos(first: AnswerEdit, next: AnswerEdit): Pick<AnswerEdit, 'photoKeys' | 'knownPhotoKeys'> {
+  if (!first.photoKeys || !next.photoKeys) return next.photoKeys ? next : first;
+  const [knownFirst, knownNext] = [first.knownPhotoKeys, next.knownPhotoKeys];
+  return {
+    photoKeys: photosAfter(first.photoKeys, next),
+    knownPhotoKeys: knownFirst && knownNext && [...new Set([...knownFirst, ...knownNext])],
+  };
+}
+
+function mergeEdit(first: AnswerEdit, next: AnswerEdit): AnswerEdit {
+  const { itemId, result = first.result, note = first.note } = next;
+  const { photoKeys, knownPhotoKeys } = mergePhotos(first, next);
+  return { itemId, result, note, photoKeys, knownPhotoKeys, finding: next.finding ?? first.finding };
+}
+
 /** One list of edits with the effect of the earlier ones followed by the later ones. */
 export function mergeAnswerEdits(earlier: AnswerEdit[], later: AnswerEdit[]): AnswerEdit[] {
   const byItem = new Map(earlier.map((edit) => [edit.itemId, edit]));
   for (const edit of later) {
     const first = byItem.get(edit.itemId);
-    const merged = { ...first, ...edit };
-    if (first?.knownPhotoKeys && edit.knownPhotoKeys) {
-      merged.knownPhotoKeys = [...new Set([...first.knownPhotoKeys, ...edit.knownPhotoKeys])];
-    }
-    byItem.set(edit.itemId, merged);
+    byItem.set(edit.itemId, first ? mergeEdit(first, edit) : edit);
   }
   return [...byItem.values()];
 }

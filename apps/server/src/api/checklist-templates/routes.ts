@@ -1,9 +1,17 @@
-import { listQuerySchema, templateCreateSchema } from '@treile/domain';
+import { listQuerySchema, templateCreateSchema, type TemplateInput } from '@treile/domain';
 import { ChecklistTemplates } from '../../database/models';
-import { read, write } from '../../http/endpoint';
+import { read, write, type Arguments } from '../../http/endpoint';
+import type { WriteCall } from '../../services/context';
+import { problems } from '../../services/problem';
 import { createRecord } from '../../services/records';
 import type { ApiModule } from '../module';
+import { builtInTemplates } from './built-in';
 import { listTemplates, readTemplate, usableTemplates } from './queries';
+
+async function createTemplate(call: WriteCall, { input }: Arguments<TemplateInput>): Promise<string> {
+  if (builtInTemplates.some(({ id }) => id === input.id)) throw problems.duplicate();
+  return (await createRecord(call, 'checklist_template', ChecklistTemplates, input)).id;
+}
 
 export const checklistTemplates: ApiModule = {
   routes: [
@@ -15,7 +23,7 @@ export const checklistTemplates: ApiModule = {
       permission: 'audits.edit',
       schema: templateCreateSchema,
       status: 201,
-      run: async (call, { input }) => (await createRecord(call, 'checklist_template', ChecklistTemplates, input)).id,
+      run: createTemplate,
       reply: readTemplate,
     }),
   ],

@@ -1,6 +1,7 @@
 import { chileDay, dashboardQuerySchema, lastTwelveMonths, type Dashboard, type DashboardQuery } from '@treile/domain';
 import { read, type Arguments } from '../../http/endpoint';
 import type { Call } from '../../services/context';
+import { problems } from '../../services/problem';
 import { sql } from '../../services/sql';
 import { findCompany } from '../companies/queries';
 import type { ApiModule } from '../module';
@@ -8,6 +9,8 @@ import type { ApiModule } from '../module';
 async function readDashboard(call: Call, { input }: Arguments<DashboardQuery>): Promise<Dashboard | undefined> {
   await findCompany(call, input.companyId);
   const today = chileDay();
+  const query = { ...lastTwelveMonths(today), ...input, today };
+  if (query.from > query.to) throw problems.invalid('El período termina antes de empezar.', 'to');
   const [dashboard] = await sql<Dashboard>(
     call,
     `SELECT $from::date AS from, $to::date AS to, * FROM
@@ -18,7 +21,7 @@ async function readDashboard(call: Call, { input }: Arguments<DashboardQuery>): 
        (SELECT count(*)::int AS "openActions", (count(*) FILTER (WHERE due_date < $today))::int AS "overdueActions",
           min(due_date) FILTER (WHERE due_date < $today) AS "oldestOverdueOn"
         FROM findings WHERE company_id = $companyId AND progress <> 'closed' AND withdrawn_at IS NULL) AS actions`,
-    { ...lastTwelveMonths(today), ...input, today },
+    query,
   );
   return dashboard;
 }
