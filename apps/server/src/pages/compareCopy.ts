@@ -18,7 +18,7 @@ export async function compareCopy(request: Request, response: Response, proof: P
     _removeFile: (_request, _file, done) => done(null),
   };
   // A file longer than ours cannot be ours, so that is the limit.
-  const receive = multer({ storage, limits: { fileSize: size + 1, files: 1, fields: 0 } }).single('copy');
+  const receive = multer({ storage, limits: { fileSize: size + 1, files: 1, fields: 1 } }).single('copy');
   try {
     await promisify(receive)(request, response);
   } catch (error) {

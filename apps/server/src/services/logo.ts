@@ -1,4 +1,7 @@
-import { readFileSync } from 'node:fs';
-import { templatePath } from './html';
+/** The lapwing's outline, on a square of 48. */
+export const BIRD_PATH =
+  'M6 11c7 3 12 3 18 2 6-1 11 2 12 8l8 3-9 2c-2 4-2 8 0 13 1 3 1 6 0 9H11c2-8 7-12 7-20 0-4 0-7 1-10-5 0-10-3-13-7z';
 
-export const logoSvg = readFileSync(templatePath('logo.svg'), 'utf8');
+export const logoSvg =
+  '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48"><rect width="48" height="48" rx="11" fill="#0B6785"/>' +
+  `<path fill="#fff" d="${BIRD_PATH}"/><circle cx="29" cy="20.5" r="2.3" fill="#D9381E"/></svg>`;

@@ -19,8 +19,8 @@ import {
 import type { Content } from 'pdfmake/interfaces';
 import * as block from '../../services/pdf/blocks';
 import type { ReportImages } from '../../services/pdf/request';
-import { columnWidths, table, type TableColumn, type TableRow } from '../../services/pdf/table';
-import type { Tone } from '../../services/pdf/theme';
+import { table, type TableColumn, type TableRow } from '../../services/pdf/table';
+import { BODY_WIDTH, type Tone } from '../../services/pdf/theme';
 import type { Signable } from '../../services/signing/signable';
 
 type NumberedItem = AnsweredItem & { number: number; firstPhoto: number };
@@ -36,6 +36,9 @@ const severityTones: Record<Severity, Tone> = { low: 'yellow', medium: 'orange',
 
 /** A longer note is printed once, in the detail, so that the findings can be read at a glance. */
 const BRIEF_NOTE = 600;
+
+/** Photos start under the requirement and run on under its result. */
+const PHOTO_ROOM = BODY_WIDTH - 48;
 
 const itemColumn: TableColumn = { label: 'Ítem', width: 24 };
 const detailColumns = [itemColumn, { label: 'Requisito' }, { label: 'Resultado', width: block.CHIP_WIDTH }];
@@ -150,7 +153,7 @@ function itemRows(item: NumberedItem, images: ReportImages): TableRow[] {
     key,
     caption: dotted(`Foto ${item.firstPhoto + index}`, `Ítem ${number}`),
   }));
-  const [firstPhotos = [], ...morePhotos] = block.photoGrid(photos, images, columnWidths(detailColumns)[1]);
+  const [firstPhotos = [], ...morePhotos] = block.photoGrid(photos, images, PHOTO_ROOM);
   const description: Content[] = [
     text,
     reference ? block.small(reference) : [],

@@ -92,16 +92,16 @@ export interface CaptionedPhoto {
   caption: string;
 }
 
-/** Rows of two photos, never cropped, each with its caption. The rows come apart so that a page may break between them. */
+/** Rows of three photos, never cropped, each with its caption. A page may break between rows. */
 export function photoGrid(photos: CaptionedPhoto[], images: ReportImages, room = BODY_WIDTH): Content[] {
-  const width = share(room, 2);
-  return inRowsOf(2, photos).map((row) => ({
+  const width = share(room, 3);
+  return inRowsOf(3, photos).map((row) => ({
     unbreakable: true,
     marginTop: 5,
     columnGap: GAP,
     columns: row.map(({ key, caption }) => ({
       width,
-      stack: [picture(key, images, width, width * 0.75), { text: caption, style: 'small', marginTop: 3 }],
+      stack: [picture(key, images, width, width), { text: caption, style: 'small', marginTop: 3 }],
     })),
   }));
 }

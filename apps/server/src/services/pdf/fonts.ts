@@ -2,11 +2,12 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create, type Font } from 'fontkit';
 import type { TFontDictionary } from 'pdfmake/interfaces';
+import { withQuickLatin } from './quickLatin';
 
 const { resolve } = createRequire(import.meta.url);
 
 function family(regularFile: string, boldFile: string): Record<'normal' | 'bold', Font> {
-  const open = (file: string): Font => create(readFileSync(resolve(file))) as Font;
+  const open = (file: string): Font => withQuickLatin(create(readFileSync(resolve(file))) as Font);
   return { normal: open(regularFile), bold: open(boldFile) };
 }
 
@@ -29,4 +30,15 @@ export function fontFor(characters: string): FontName | undefined {
   return (Object.keys(families) as FontName[]).find((name) =>
     Object.values(families[name]).every((font) => points.every((point) => font.hasGlyphForCodePoint(point))),
   );
+}
+
+export interface TextStyle {
+  font: FontName;
+  fontSize: number;
+  bold: boolean;
+}
+
+export function textWidth(text: string, { font, fontSize, bold }: TextStyle): number {
+  const face = families[font][bold ? 'bold' : 'normal'];
+  return (face.layout(text).advanceWidth * fontSize) / face.unitsPerEm;
 }

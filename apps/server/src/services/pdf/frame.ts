@@ -1,15 +1,15 @@
 import { readFileSync } from 'node:fs';
-import type { Column, Content, TDocumentDefinitions } from 'pdfmake/interfaces';
-import { logoSvg } from '../logo';
+import type { CanvasElement, Content, TDocumentDefinitions } from 'pdfmake/interfaces';
+import { BIRD_PATH } from '../logo';
 import { printable } from './printable';
 import type { Letterhead, PdfRequest, ReportImages } from './request';
-import { BODY_WIDTH, ink, SIDE_MARGIN, styles } from './theme';
+import { BODY_WIDTH, bodyStyle, ink, SIDE_MARGIN, styles } from './theme';
 
 const LOGO_BOX = { width: 96, height: 32 };
-/** A longer company name is set smaller, so that even the longest fits above the body. */
-const ONE_LINE_NAME = 44;
+const REFERENCE_WIDTH = 170;
+const GAP = 10;
 
-function companyLogo(key: string | null, images: ReportImages): Column[] {
+function companyLogo(key: string | null, images: ReportImages): { image: string; width: number }[] {
   const image = key && images[key];
   if (!image) return [];
   return [{ image: key, width: Math.min(LOGO_BOX.width, (LOGO_BOX.height * image.width) / image.height) }];
@@ -17,18 +17,24 @@ function companyLogo(key: string | null, images: ReportImages): Column[] {
 
 function header({ letterhead, images }: PdfRequest): Content {
   const { title, companyName, companyRut, logoKey, reference } = letterhead;
-  const nameStyle = companyName.length > ONE_LINE_NAME ? { fontSize: 7, lineHeight: 1 } : { fontSize: 10.5 };
+  const logo = companyLogo(logoKey, images);
+  const width = logo.reduce((rest, image) => rest - image.width - GAP, BODY_WIDTH - REFERENCE_WIDTH - GAP);
+  // A long name shrinks to keep the same area, so that even the longest fits above the body.
+  const fontSize = Math.min(10.5, 80 / Math.sqrt(companyName.length));
   return {
     margin: [SIDE_MARGIN, 32, SIDE_MARGIN, 0],
-    columnGap: 10,
+    columnGap: GAP,
     columns: [
-      ...companyLogo(logoKey, images),
-      [
-        { text: companyName, bold: true, ...nameStyle },
-        { text: `RUT ${companyRut}`, color: ink.muted },
-      ],
+      ...logo,
       {
-        width: 170,
+        width,
+        stack: [
+          { text: companyName, bold: true, fontSize, lineHeight: 1 },
+          { text: `RUT ${companyRut}`, color: ink.muted, marginTop: 1.5 },
+        ],
+      },
+      {
+        width: REFERENCE_WIDTH,
         alignment: 'right',
         stack: [
           { text: title, bold: true, marginTop: 2 },
@@ -37,6 +43,16 @@ function header({ letterhead, images }: PdfRequest): Content {
       },
     ],
   };
+}
+
+/** At a quarter of its size. Shapes cost far less on each page than an SVG. */
+function treileMark(): CanvasElement[] {
+  const bird = { type: 'path', d: BIRD_PATH.replace(/\d+/g, (length) => String(Number(length) / 4)), color: 'white' };
+  return [
+    { type: 'rect', x: 0, y: 0, w: 12, h: 12, r: 2.75, color: ink.primary },
+    bird as unknown as CanvasElement,
+    { type: 'ellipse', x: 7.25, y: 5.1, r1: 0.6, color: '#D9381E' },
+  ];
 }
 
 function footer({ reference }: Letterhead, page: number, pageCount: number): Content {
@@ -48,8 +64,9 @@ function footer({ reference }: Letterhead, page: number, pageCount: number): Con
         marginTop: 6,
         columnGap: 5,
         style: 'small',
+        noWrap: true,
         columns: [
-          { svg: logoSvg, width: 12 },
+          { canvas: treileMark(), width: 12 },
           { text: `Emitido y sellado con Treile · ${reference}`, marginTop: 1.5 },
           { text: `Página ${page} de ${pageCount}`, width: 90, alignment: 'right', marginTop: 1.5 },
         ],
@@ -68,11 +85,11 @@ export function framed(request: PdfRequest): TDocumentDefinitions {
     language: 'es-CL',
     displayTitle: true,
     info: { title: `${letterhead.title} · ${letterhead.reference}`, author: letterhead.companyName, creator: 'Treile' },
-    defaultStyle: { font: 'Inter', fontSize: 9, lineHeight: 1.12, color: ink.text },
+    defaultStyle: bodyStyle,
     styles,
     images: Object.fromEntries(Object.entries(images).map(([key, { path }]) => [key, readFileSync(path) as never])),
     header: () => printable(header(request)),
     footer: (page, pageCount) => printable(footer(letterhead, page, pageCount)),
-    content: printable(body),
+    content: printable(body, BODY_WIDTH),
   };
 }

@@ -10,6 +10,8 @@ export async function startPdfRenderer(workerUrl: URL, seal: Seal): Promise<PdfR
     minThreads: 1,
     maxThreads: 2,
     idleTimeout: 60_000,
+    // With its default limits, V8 lets garbage grow to several times what a report needs.
+    resourceLimits: { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 1000 },
   });
   try {
     await pool.run(null, { name: 'checkSeal' });

@@ -38,7 +38,7 @@ export interface TableSpec {
 }
 
 /** The room inside each column. Widths are always fixed, so that no text can push a table off the page. */
-export function columnWidths(columns: TableColumn[]): number[] {
+function columnWidths(columns: TableColumn[]): number[] {
   const taken = columns.reduce((sum, { width = 0 }) => sum + width + 2 * CELL_PADDING, 0);
   const sharing = columns.filter(({ width }) => width === undefined).length;
   return columns.map(({ width }) => width ?? (BODY_WIDTH - taken) / sharing);

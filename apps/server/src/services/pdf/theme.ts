@@ -22,6 +22,8 @@ export type Tone = keyof typeof tones;
 export const SIDE_MARGIN = 48;
 export const BODY_WIDTH = 612 - 2 * SIDE_MARGIN;
 
+export const bodyStyle = { font: 'Inter', fontSize: 9, bold: false, lineHeight: 1.12, color: ink.text } as const;
+
 export const styles = {
   heading: { fontSize: 12, bold: true, color: ink.primary },
   small: { fontSize: 7.5, color: ink.muted },

@@ -1,7 +1,7 @@
 import { verify, X509Certificate } from 'node:crypto';
 import { P12Signer, PDF } from '@libpdf/core';
 import pdfmake from 'pdfmake';
-import { workerData } from 'piscina';
+import { move, workerData } from 'piscina';
 import { fonts } from './fonts';
 import { framed } from './frame';
 import type { PdfRequest, Seal } from './request';
@@ -27,8 +27,8 @@ export async function checkSeal(): Promise<void> {
   }
 }
 
-export default async function renderAndSeal(request: PdfRequest): Promise<Uint8Array> {
+export default async function renderAndSeal(request: PdfRequest): Promise<unknown> {
   const pdf = await PDF.load(await pdfmake.createPdf(framed(request)).getBuffer());
   const { bytes } = await pdf.sign({ signer: await openSeal(), level: 'B-B', reason: 'Sello de integridad de Treile' });
-  return bytes;
+  return move(bytes);
 }
