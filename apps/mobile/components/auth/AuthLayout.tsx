@@ -1,0 +1,14 @@
+import { Redirect, Slot, useGlobalSearchParams, useSegments, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useSession } from '@/stores/session';
+
+const OWN_PATH = /^(\/[\w-]+)+$/;
+
+/** Leads on once someone is signed in, to the screen that they had asked for. */
+export function AuthLayout(): ReactElement {
+  const signedIn = useSession((state) => state.signIn !== null);
+  const { next = '' } = useGlobalSearchParams<{ next?: string }>();
+  // A link with a code opens even if somebody is signed in on this device.
+  const hasCode = (useSegments() as string[]).includes('[code]');
+  return signedIn && !hasCode ? <Redirect href={(OWN_PATH.test(next) ? next : '/') as Href} /> : <Slot />;
+}

@@ -1,0 +1,27 @@
+import { resetPasswordSchema } from '@treile/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm } from '@/hooks/form';
+import { enter } from '@/services/account';
+import { AuthForm } from './AuthForm';
+import { NewPasswordField } from './NewPasswordField';
+
+export function ResetScreen(): ReactElement {
+  const { code } = useLocalSearchParams<{ code: string }>();
+  const form = useForm({
+    schema: resetPasswordSchema,
+    initial: { code, password: '' },
+    save: (input) => enter('/auth/reset', input).then(() => router.replace('/')),
+  });
+  return (
+    <AuthForm
+      title="Cree una contraseña nueva"
+      intro="Se cerrará la sesión en sus otros equipos."
+      form={form}
+      submitLabel="Guardar e ingresar"
+      links={{ 'Pedir otro enlace': '/recover' }}
+    >
+      <NewPasswordField label="Contraseña nueva" {...form.field('password')} />
+    </AuthForm>
+  );
+}

@@ -1,0 +1,76 @@
+import { roleLabels } from '@treile/domain';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Animated, Modal, Platform, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Backdrop } from '@/components/ui/Backdrop';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { TwoLines } from '@/components/ui/TwoLines';
+import { askToSignOut, useModules, useUser } from '@/hooks/account';
+import { useColors, useDesktop } from '@/hooks/appearance';
+import { useCompanyId } from '@/hooks/companies';
+import { toast } from '@/services/toast';
+import { MenuEntry } from './MenuEntry';
+import { ModuleMenu } from './ModuleMenu';
+
+interface AccountDrawerProps {
+  onClose: () => void;
+}
+
+const WIDTH = 304;
+
+/** Slides in from the right: the user, the modules that have no other way in, and sign-out last. */
+export function AccountDrawer({ onClose }: AccountDrawerProps): ReactElement {
+  const user = useUser();
+  const desktop = useDesktop();
+  const hasCompany = useCompanyId() !== '';
+  const modules = useModules().filter((module) => hasCompany && !desktop && !module.tab);
+  const { top, bottom } = useSafeAreaInsets();
+  const [translateX] = useState(() => new Animated.Value(WIDTH));
+  useEffect(
+    () => Animated.timing(translateX, { toValue: 0, duration: 180, useNativeDriver: Platform.OS !== 'web' }).start(),
+    [translateX],
+  );
+  const look = {
+    backgroundColor: useColors().surface,
+    paddingTop: top,
+    paddingBottom: bottom,
+    transform: [{ translateX }],
+  };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label="Menú"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <Backdrop onPress={onClose} />
+      <Animated.View style={[styles.drawer, look]}>
+        <Row style={styles.user}>
+          <TwoLines title={user.name} detail={`${roleLabels[user.role]}\n${user.email}`} />
+          <IconButton icon="close" label="Cerrar el menú" onPress={onClose} />
+        </Row>
+        <Divider />
+        <ModuleMenu modules={modules} onChoose={onClose} />
+        <Divider />
+        <View style={styles.foot}>
+          <MenuEntry
+            role="button"
+            icon="signOut"
+            label="Cerrar sesión"
+            onPress={() => void askToSignOut().catch(toast.failure)}
+          />
+        </View>
+      </Animated.View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawer: { flex: 1, alignSelf: 'flex-end', width: WIDTH, maxWidth: '88%' },
+  user: { paddingLeft: 20, paddingRight: 4, paddingVertical: 12 },
+  foot: { padding: 8 },
+});

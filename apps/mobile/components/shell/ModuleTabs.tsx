@@ -1,0 +1,57 @@
+import { selectionAsync } from 'expo-haptics';
+import { Redirect, Tabs } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { appModules } from '@/constants/Modules';
+import { useModules } from '@/hooks/account';
+import { useColors, useDesktop } from '@/hooks/appearance';
+import { useCompanyId } from '@/hooks/companies';
+
+/** Holds every module's first screen. Only a phone shows the bar, with the modules marked as tabs. */
+export function ModuleTabs(): ReactElement {
+  const allowed = useModules();
+  const { muted } = useColors();
+  const desktop = useDesktop();
+  const { bottom } = useSafeAreaInsets();
+  if (!useCompanyId()) return <Redirect href="/companies" />;
+  return (
+    <Tabs
+      backBehavior="fullHistory"
+      screenListeners={{ tabPress: () => Platform.OS !== 'web' && void selectionAsync() }}
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarInactiveTintColor: muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: desktop ? { display: 'none' } : { height: 60 + bottom },
+      }}
+    >
+      {appModules.map((module) => (
+        <Tabs.Protected key={module.route} guard={allowed.includes(module)}>
+          <Tabs.Screen
+            name={module.route}
+            options={{
+              title: module.label,
+              ...(!module.tab && { href: null }),
+              tabBarAccessibilityLabel: module.label,
+              tabBarIcon: ({ color }) => <Icon name={module.icon} size={24} color={color} />,
+              tabBarLabel: ({ color, focused }) => (
+                <AppText
+                  variant={focused ? 'label' : 'small'}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                  style={{ color }}
+                >
+                  {module.label}
+                </AppText>
+              ),
+            }}
+          />
+        </Tabs.Protected>
+      ))}
+    </Tabs>
+  );
+}

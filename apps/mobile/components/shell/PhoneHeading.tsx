@@ -1,0 +1,57 @@
+import { dotted } from '@treile/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { SyncIndicator } from '@/components/sync/SyncIndicator';
+import { ActionMenu } from '@/components/ui/ActionMenu';
+import { AppText } from '@/components/ui/AppText';
+import { Column } from '@/components/ui/Column';
+import { IconButton } from '@/components/ui/IconButton';
+import { Progress } from '@/components/ui/Progress';
+import { goBack } from '@/hooks/navigation';
+import { CompanyButton } from './CompanyButton';
+import { HeaderBar } from './HeaderBar';
+import { MenuButton } from './MenuButton';
+import type { HeadingProps } from './Screen';
+
+export function PhoneHeading({
+  title,
+  subtitle,
+  parent,
+  actions = [],
+  menu = [],
+  progress,
+}: HeadingProps): ReactElement {
+  return (
+    <>
+      <HeaderBar>
+        {parent ? (
+          <>
+            <IconButton icon="back" label="Volver" onPress={() => goBack(parent)} />
+            <Column gap={0} grow style={styles.titles}>
+              <AppText role="heading" variant="heading" numberOfLines={1}>
+                {title}
+              </AppText>
+              {subtitle ? (
+                <AppText variant="small" muted numberOfLines={1}>
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </Column>
+          </>
+        ) : (
+          <CompanyButton caption={dotted(title, subtitle)} />
+        )}
+        <SyncIndicator />
+        <ActionMenu actions={parent ? menu : [...actions, ...menu]} />
+        {!parent && <MenuButton />}
+      </HeaderBar>
+      {progress !== undefined && <Progress label="Avance" value={progress} />}
+      <SyncBanner />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { paddingHorizontal: 4 },
+});

@@ -1,0 +1,70 @@
+import type { Href } from 'expo-router';
+import Head from 'expo-router/head';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, type Actions } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { useColors, useDesktop } from '@/hooks/appearance';
+import { DesktopHeading } from './DesktopHeading';
+import { PhoneHeading } from './PhoneHeading';
+
+export interface HeadingProps {
+  title: string;
+  subtitle?: string;
+  /** Marks the screen of a record, and is where Back leads when nothing is behind it. */
+  parent?: Href;
+  /** The main action. On a phone it floats over a module's list, and sits in the foot bar of a record. */
+  primary?: Actions[number];
+  /** Beside the main action. On a phone's module screen they go in the menu. */
+  actions?: Actions;
+  menu?: Actions;
+  /** From 0 to 1. */
+  progress?: number;
+}
+
+interface ScreenProps extends HeadingProps {
+  children: ReactNode;
+}
+
+/** The frame of every screen behind the sign-in. Its children are a `Page` or a list. */
+export function Screen({ children, ...heading }: ScreenProps): ReactElement {
+  const { title, parent, primary, actions = [] } = heading;
+  const desktop = useDesktop();
+  const { background, surface, border } = useColors();
+  const { bottom, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: background, paddingLeft: left, paddingRight: right }]}
+    >
+      {Platform.OS === 'web' && (
+        <Head>
+          <title>{`${title} · Treile`}</title>
+        </Head>
+      )}
+      {desktop ? <DesktopHeading {...heading} /> : <PhoneHeading {...heading} />}
+      <View style={styles.fill}>{children}</View>
+      {!desktop && !parent && primary && <Button {...primary} style={styles.floating} />}
+      {!desktop && parent && (primary || actions.some(Boolean)) && (
+        <View style={[styles.foot, { paddingBottom: bottom + 12, backgroundColor: surface, borderColor: border }]}>
+          <ButtonRow actions={actions} primary={primary} />
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  floating: {
+    position: 'absolute',
+    right: 16,
+    bottom: 16,
+    minHeight: 52,
+    borderRadius: 12,
+    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.25)',
+  },
+  foot: { paddingHorizontal: 16, paddingTop: 12, borderTopWidth: 1 },
+});

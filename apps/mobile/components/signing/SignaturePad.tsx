@@ -1,0 +1,30 @@
+import { useRef, type ReactElement } from 'react';
+import SignatureCanvas, { type SignatureViewRef } from 'react-native-signature-canvas';
+import { signatureColors } from '@/constants/Colors';
+import { amountsToSignature, pen, type SignaturePadProps } from './pad';
+
+const BARE_CANVAS = `
+  html, body, .m-signature-pad { width: 100%; height: 100%; margin: 0; border: 0; box-shadow: none; top: 0; left: 0; }
+  .m-signature-pad--body { inset: 0; border: 0; }
+  .m-signature-pad--footer { display: none; }`;
+
+export function SignaturePad({ onChange, onDrawing }: SignaturePadProps): ReactElement {
+  const canvas = useRef<SignatureViewRef>(null);
+  return (
+    <SignatureCanvas
+      ref={canvas}
+      {...pen}
+      penColor={signatureColors.ink}
+      webStyle={BARE_CANVAS}
+      onBegin={() => onDrawing(true)}
+      onEnd={() => {
+        onDrawing(false);
+        canvas.current?.getData();
+      }}
+      onGetData={(strokes) =>
+        amountsToSignature(JSON.parse(strokes)) ? canvas.current?.readSignature() : onChange('')
+      }
+      onOK={onChange}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import Pad from 'signature_pad';
+import { signatureColors } from '@/constants/Colors';
+import { amountsToSignature, pen, type SignaturePadProps } from './pad';
+
+const DENSITY = 2;
+
+export function SignaturePad({ onChange }: SignaturePadProps): ReactElement {
+  const ref = useRef<HTMLCanvasElement>(null);
+  const report = useEffectEvent(onChange);
+  useEffect(() => {
+    const canvas = ref.current as HTMLCanvasElement;
+    const pad = new Pad(canvas, { ...pen, penColor: signatureColors.ink, throttle: 0 });
+    pad.addEventListener('endStroke', () => report(amountsToSignature(pad.toData()) ? pad.toDataURL() : ''));
+    // Sizing a canvas wipes it, so the strokes are drawn again when the phone turns.
+    const resizing = new ResizeObserver(() => {
+      canvas.width = canvas.offsetWidth * DENSITY;
+      canvas.height = canvas.offsetHeight * DENSITY;
+      canvas.getContext('2d')?.scale(DENSITY, DENSITY);
+      pad.fromData(pad.toData());
+    });
+    resizing.observe(canvas);
+    return () => {
+      resizing.disconnect();
+      pad.off();
+    };
+  }, []);
+  return (
+    <canvas
+      ref={ref}
+      role="img"
+      aria-label="Recuadro para firmar"
+      style={{ width: '100%', height: '100%', cursor: 'crosshair' }}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { CHILE_TIME_ZONE, chileDay, formatDay, type Day } from '@treile/domain';
+import { useState, type ReactElement } from 'react';
+import DateTimePicker from 'react-native-modal-datetime-picker';
+import type { FieldBinding } from '@/hooks/form';
+import { ControlFace } from './ControlFace';
+import { Field, type FieldProps } from './Field';
+import { Touchable } from './Touchable';
+
+export type DateFieldProps = FieldProps & FieldBinding<Day>;
+
+export function DateField({ value, onChange, ...field }: DateFieldProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <Field {...field}>
+      <Touchable aria-label={field.label} aria-valuetext={value && formatDay(value)} onPress={() => setOpen(true)}>
+        <ControlFace text={value && formatDay(value)} icon="calendar" error={field.error} />
+      </Touchable>
+      <DateTimePicker
+        isVisible={open}
+        mode="date"
+        // Around noon in Chile, which is the same day whatever the season.
+        date={value ? new Date(`${value}T15:00:00Z`) : undefined}
+        timeZoneName={CHILE_TIME_ZONE}
+        locale="es-CL"
+        confirmTextIOS="Aceptar"
+        cancelTextIOS="Cancelar"
+        onCancel={() => setOpen(false)}
+        onConfirm={(date) => {
+          setOpen(false);
+          onChange(chileDay(date));
+        }}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useDesktop, useGutter } from '@/hooks/appearance';
+import { Column } from './Column';
+import { Row } from './Row';
+
+interface PageProps {
+  /** Beside the content on a desktop, and after it on a phone. */
+  aside?: ReactNode;
+  children: ReactNode;
+}
+
+/** Room under the content for a floating button. */
+export const PAGE_END_SPACE = 88;
+
+/** The scrolling body of a screen. */
+export function Page({ aside, children }: PageProps): ReactElement {
+  const desktop = useDesktop();
+  const padding = { paddingHorizontal: useGutter(), paddingTop: desktop ? 0 : 16 };
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.page, padding]}>
+      <Row top={desktop} gap={desktop ? 24 : 16} style={!desktop && styles.stacked}>
+        <Column gap={16} grow={desktop}>
+          {children}
+        </Column>
+        {aside ? (
+          <Column gap={16} style={desktop && styles.aside}>
+            {aside}
+          </Column>
+        ) : null}
+      </Row>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingBottom: PAGE_END_SPACE },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  aside: { width: '32%', maxWidth: 420 },
+});

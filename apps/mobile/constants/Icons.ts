@@ -1,0 +1,90 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Building2 from 'lucide-react-native/icons/building-2';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Download from 'lucide-react-native/icons/download';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileText from 'lucide-react-native/icons/file-text';
+import Flag from 'lucide-react-native/icons/flag';
+import History from 'lucide-react-native/icons/history';
+import House from 'lucide-react-native/icons/house';
+import Image from 'lucide-react-native/icons/image';
+import Info from 'lucide-react-native/icons/info';
+import Lock from 'lucide-react-native/icons/lock';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Menu from 'lucide-react-native/icons/menu';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Search from 'lucide-react-native/icons/search';
+import Share2 from 'lucide-react-native/icons/share-2';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Signature from 'lucide-react-native/icons/signature';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import X from 'lucide-react-native/icons/x';
+
+/** Named for their meaning. Each is imported alone, since Metro would bundle the whole set. */
+export const icons = {
+  add: Plus,
+  archive: Archive,
+  audit: ClipboardCheck,
+  back: ArrowLeft,
+  calendar: Calendar,
+  camera: Camera,
+  check: Check,
+  close: X,
+  company: Building2,
+  delete: Trash2,
+  down: ChevronDown,
+  download: Download,
+  edit: Pencil,
+  file: FileText,
+  finding: Flag,
+  gallery: Image,
+  hide: EyeOff,
+  history: History,
+  home: House,
+  info: Info,
+  lock: Lock,
+  menu: Menu,
+  more: EllipsisVertical,
+  next: ChevronRight,
+  notApplicable: Minus,
+  note: MessageSquareText,
+  offline: CloudOff,
+  previous: ChevronLeft,
+  problem: CircleAlert,
+  retry: RefreshCw,
+  seal: ShieldCheck,
+  search: Search,
+  share: Share2,
+  show: Eye,
+  sign: Signature,
+  signOut: LogOut,
+  sort: ChevronsUpDown,
+  synced: CloudCheck,
+  up: ChevronUp,
+  upload: CloudUpload,
+  user: CircleUser,
+  version: CopyPlus,
+};
+
+export type IconName = keyof typeof icons;

@@ -1,0 +1,37 @@
+import type { Permission } from '@treile/domain';
+import type { Href } from 'expo-router';
+import type { IconName } from './Icons';
+
+export interface AppModule {
+  /** Its route file in `app/(app)/(tabs)`. */
+  route: string;
+  href: Href & string;
+  label: string;
+  icon: IconName;
+  group: string;
+  permission: Permission;
+  /** On a phone: in the tab bar rather than in the slide-in menu. */
+  tab?: boolean;
+}
+
+/** In menu order. A role starts on the first one that it may read. */
+export const appModules: AppModule[] = [
+  {
+    route: 'index',
+    href: '/',
+    label: 'Inicio',
+    icon: 'home',
+    group: 'Terreno',
+    permission: 'dashboard.read',
+    tab: true,
+  },
+  {
+    route: 'audits',
+    href: '/audits',
+    label: 'Auditorías',
+    icon: 'audit',
+    group: 'Terreno',
+    permission: 'audits.read',
+    tab: true,
+  },
+];

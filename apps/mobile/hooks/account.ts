@@ -1,0 +1,34 @@
+import { can, counted, type Permission, type User } from '@treile/domain';
+import { use } from 'react';
+import { appModules, type AppModule } from '@/constants/Modules';
+import { UserContext } from '@/contexts/UserContext';
+import { signOut } from '@/services/account';
+import { confirm } from '@/services/confirm';
+import { countChanges } from '@/services/writes';
+import { useQueue } from '@/stores/queue';
+
+export function useUser(): User {
+  const user = use(UserContext);
+  if (!user) throw new Error('useUser is only for screens behind the sign-in');
+  return user;
+}
+
+export function useCan(permission: Permission): boolean {
+  return can(useUser().role, permission);
+}
+
+export function useModules(): AppModule[] {
+  const { role } = useUser();
+  return appModules.filter((module) => can(role, module.permission));
+}
+
+export async function askToSignOut(): Promise<void> {
+  const unsent = countChanges(useQueue.getState().writes);
+  const warning = {
+    title: `Tiene ${counted(unsent, 'cambio')} sin enviar`,
+    message:
+      'Su trabajo queda guardado en este equipo y se enviará cuando vuelva a ingresar aquí con su cuenta. Hasta entonces nadie más lo verá.',
+    accept: 'Cerrar sesión',
+  };
+  if (unsent === 0 || (await confirm(warning))) await signOut();
+}

@@ -1,0 +1,123 @@
+import { useQuery } from '@tanstack/react-query';
+import {
+  fold,
+  limits,
+  type Company,
+  type CompanyInput,
+  type NameLookup,
+  type Page,
+  type PartyLookup,
+  type Person,
+  type SiteInput,
+  type User,
+} from '@treile/domain';
+import { useMemo } from 'react';
+import { api } from '@/services/api';
+import { Unreachable } from '@/services/errors';
+import { releaseFiles, uploadHeldFile } from '@/services/files';
+import { asking, keepCollections } from '@/services/keptRecords';
+import { FIELD_PACK_KEY } from '@/services/queryClient';
+import { saveOnline, sendOnline } from '@/services/saveOnline';
+import { rememberUser } from '@/services/session';
+import { localRecord } from '@/stores/records';
+import { useSession } from '@/stores/session';
+import type { LoadedList } from './lists';
+import { fetchRecord, useLocalRecord, useLocalRecords } from './records';
+
+const FIELD_PACK_INTERVAL_MS = 300_000;
+
+export function byName(a: { name: string }, b: { name: string }): number {
+  return fold(a.name) < fold(b.name) ? -1 : 1;
+}
+
+export function useCompanyId(): string {
+  return useSession((state) => state.companyId) ?? '';
+}
+
+export function useCompany(): Company | undefined {
+  return useLocalRecord('companies', useCompanyId());
+}
+
+/** The site that a form starts with: the last one picked, or the company's only one. */
+export function useUsualSiteId(): string {
+  const sites = useCompany()?.sites ?? [];
+  const lastId = useSession((state) => state.siteId);
+  return sites.find(({ id }) => id === lastId || sites.length === 1)?.id ?? '';
+}
+
+/** Downloads what field work in the current company needs, and keeps it fresh. */
+export function useFieldPack(): void {
+  const companyId = useCompanyId();
+  useQuery({
+    queryKey: [FIELD_PACK_KEY, companyId],
+    async queryFn() {
+      const asked = asking();
+      if (companyId) await keepCollections(asked, await api.get('/field-pack', { companyId }), companyId);
+      await rememberUser(await api.get<User>('/auth/me'));
+      return asked.at;
+    },
+    staleTime: 30_000,
+    refetchInterval: FIELD_PACK_INTERVAL_MS,
+  });
+}
+
+async function downloadCompanies(): Promise<number> {
+  const asked = asking();
+  const companies: Company[] = [];
+  let cursor: string | null = null;
+  do {
+    const page: Page<Company> = await api.get('/companies', { cursor, limit: limits.maxPageSize });
+    companies.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  await keepCollections(asked, { companies });
+  return asked.at;
+}
+
+export function useCompanies(): LoadedList<Company> {
+  const { isPending, error, refetch } = useQuery({ queryKey: ['companies'], queryFn: downloadCompanies });
+  const items = [...useLocalRecords('companies')].sort(byName);
+  return { items, loading: isPending, error, offline: error instanceof Unreachable, retry: refetch };
+}
+
+/** Colleagues who can be given work. */
+export function useActivePeople(): Person[] {
+  const people = useLocalRecords('users');
+  return useMemo(() => people.filter((person) => person.active).sort(byName), [people]);
+}
+
+/** Names a user, site or company from what the device keeps. */
+export function useNames(): NameLookup {
+  const people = useLocalRecords('users');
+  const companies = useLocalRecords('companies');
+  return useMemo(() => {
+    const names = new Map(
+      [...people, ...companies, ...companies.flatMap(({ sites }) => sites)].map(({ id, name }) => [id, name]),
+    );
+    return (id) => names.get(id) ?? '—';
+  }, [people, companies]);
+}
+
+/** The names that a signer sees in a company's record. */
+export function partiesIn(companyId: string): PartyLookup {
+  const company = localRecord('companies', companyId);
+  return (id) => {
+    if (id === company?.id) return { name: company.name, rut: company.rut };
+    const party = company?.sites.find((site) => site.id === id) ?? localRecord('users', id);
+    return party && { name: party.name };
+  };
+}
+
+export async function saveCompany(input: CompanyInput, id?: string): Promise<Company> {
+  if (input.logoKey) await uploadHeldFile(input.logoKey);
+  const company = await saveOnline('companies', id ? 'patch' : 'post', id ? `/companies/${id}` : '/companies', input);
+  if (input.logoKey) await releaseFiles([input.logoKey]);
+  return company;
+}
+
+export function saveSite(input: SiteInput, id?: string): Promise<{ id: string }> {
+  // A company carries its sites. The site is saved even if the signal drops before the company is read again.
+  const rereadCompany = async (): Promise<void> =>
+    void (await fetchRecord('companies', input.companyId).catch(() => undefined));
+  return sendOnline(id ? 'patch' : 'post', id ? `/sites/${id}` : '/sites', input, rereadCompany);
+}

@@ -1,0 +1,21 @@
+import { router, type Href } from 'expo-router';
+import { chooseCompany } from '@/services/session';
+
+/** Goes to a module, closing the records that are open over it. */
+export function openModule(href: Href): void {
+  if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
+}
+
+/** A screen opened from a link has nothing behind it, and then goes to `parent`. */
+export function goBack(parent: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(parent);
+}
+
+/** Starts afresh at Home, so that no screen or filter of the last company remains. */
+export function enterCompany(companyId: string): void {
+  chooseCompany(companyId);
+  if (router.canDismiss()) router.dismissAll();
+  router.replace('/');
+}

@@ -1,0 +1,13 @@
+import { QueryClient } from '@tanstack/react-query';
+
+/** Reads fail at once with no signal, since screens then show what the device keeps. Reconnecting asks again. */
+export const queryClient = new QueryClient({
+  defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: 10_000, refetchOnWindowFocus: false } },
+});
+
+export const FIELD_PACK_KEY = 'field-pack';
+
+/** Reads again what is on screen, and marks the rest as out of date. The field pack keeps its own pace. */
+export function refreshReads(): Promise<void> {
+  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== FIELD_PACK_KEY });
+}

@@ -1,0 +1,23 @@
+import type { QueuedWrite } from '@/stores/queue';
+import { auditWrites } from './audits';
+import type { WriteKind } from './kind';
+
+/** These names are stored on devices: never rename or remove one. */
+export const writeKinds = {
+  ...auditWrites,
+};
+
+export type WriteName = keyof typeof writeKinds;
+export type BodyOf<Name extends WriteName> = (typeof writeKinds)[Name] extends WriteKind<infer Body> ? Body : never;
+
+export function kindOf({ kind }: Pick<QueuedWrite, 'kind'>): WriteKind {
+  return writeKinds[kind as WriteName];
+}
+
+export function fileKeysOf(write: Pick<QueuedWrite, 'kind' | 'body'>): string[] {
+  return [...new Set(kindOf(write).fileKeys?.(write.body))];
+}
+
+export function countChanges(writes: QueuedWrite[]): number {
+  return writes.reduce((total, write) => total + (kindOf(write).changes?.(write.body) ?? 1), 0);
+}

@@ -1,0 +1,40 @@
+import type { Audit, ChecklistTemplate, Company, Dashboard, Finding, Instant, Person } from '@treile/domain';
+import { create } from 'zustand';
+
+/** The records that a device keeps, by their path in the API. */
+export interface RecordTypes {
+  audits: Audit;
+  'checklist-templates': ChecklistTemplate;
+  companies: Company;
+  dashboard: Dashboard & { id: string; readAt: Instant };
+  findings: Finding;
+  users: Person;
+}
+
+export type Collection = keyof RecordTypes;
+export type Records = { [C in Collection]?: Record<string, RecordTypes[C]> };
+/** Null stands for a record that is gone. */
+export type Changes = { [C in Collection]?: Record<string, RecordTypes[C] | null> };
+
+export interface RecordsState {
+  /** As last read from the server. */
+  kept: Records;
+  /** What the queue's writes make of them. */
+  overlay: Changes;
+}
+
+export const useRecords = create<RecordsState>(() => ({ kept: {}, overlay: {} }));
+
+export function recordIn<C extends Collection>(
+  state: RecordsState,
+  collection: C,
+  id: string,
+): RecordTypes[C] | null | undefined {
+  const changed = state.overlay[collection]?.[id];
+  return (changed === undefined ? state.kept[collection]?.[id] : changed) as RecordTypes[C] | null | undefined;
+}
+
+/** A record as the user sees it now. */
+export function localRecord<C extends Collection>(collection: C, id: string): RecordTypes[C] | undefined {
+  return recordIn(useRecords.getState(), collection, id) ?? undefined;
+}
