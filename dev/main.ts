@@ -35,7 +35,7 @@ async function assertPortFree({ HOST, PORT }: Settings): Promise<void> {
 async function run(): Promise<void> {
   loadEnvFile({ quiet: true });
   const inbox = await keep(startMailInbox());
-  const settings = await devSettings(inbox.smtpUrl);
+  const settings = await devSettings(process.env, inbox.smtpUrl);
   await assertPortFree(settings);
   await createDatabaseIfMissing(settings.DATABASE_URL);
   const expo = await keep(startExpo(settings));

@@ -32,8 +32,8 @@ async function keptSeal(): Promise<Pick<Settings, 'SEAL_P12_PATH' | 'SEAL_P12_PA
 }
 
 /** Only addresses come from the environment: a real mail server or seal named in .env is never used. */
-export async function devSettings(smtpUrl: string): Promise<Settings> {
-  const { DATABASE_URL, HOST, PORT, PUBLIC_URL } = process.env;
+export async function devSettings(environment: NodeJS.ProcessEnv, smtpUrl: string): Promise<Settings> {
+  const { DATABASE_URL, HOST, PORT, PUBLIC_URL } = environment;
   const settings = readSettings({
     DATABASE_URL: DATABASE_URL || LOCAL_POSTGRES,
     HOST,
