@@ -1,33 +1,39 @@
 import { createHash } from 'node:crypto';
 import sharp from 'sharp';
 
-function noise(seed: string, width: number, height: number, channels: 1 | 3) {
-  const bytes = createHash('shake128', { outputLength: width * height * channels })
+const GRAIN_TILE = 512;
+
+/** Random shades in blots about `cell` pixels wide, as RGB. */
+function blots(seed: string, cell: number, width: number, height: number): Promise<Buffer> {
+  const raw = { width: Math.ceil(width / cell), height: Math.ceil(height / cell), channels: 3 } as const;
+  const bytes = createHash('shake128', { outputLength: raw.width * raw.height * 3 })
     .update(seed)
     .digest();
-  return sharp(bytes, { raw: { width, height, channels } });
+  return sharp(bytes, { raw }).resize(width, height, { fit: 'fill', kernel: 'linear' }).raw().toBuffer();
 }
 
-/**
- * The same JPEG for the same seed. Patches of colour under finer and finer grain give it the weight of a phone's
- * photo of a yard, at full size and at report size.
- */
+async function makeGrain(): Promise<Int16Array> {
+  const grain = new Int16Array(GRAIN_TILE ** 2);
+  for (const cell of [32, 8, 4, 2]) {
+    const layer = await blots('grain', cell, GRAIN_TILE, GRAIN_TILE);
+    grain.forEach((shade, index) => (grain[index] = shade + ((layer[index * 3] ?? 0) - 128) / 5));
+  }
+  return grain;
+}
+
+let sharedGrain: Promise<Int16Array> | undefined;
+
+/** The same JPEG for the same seed. Patches of colour under finer and finer grain give it a phone photo's weight. */
 export async function makePhoto(seed: number | string = 0, { width = 1600, height = 1200 } = {}): Promise<Buffer> {
-  const layer = (cell: number, channels: 1 | 3) =>
-    noise(`${seed}:${cell}`, Math.ceil(width / cell), Math.ceil(height / cell), channels).resize(width, height, {
-      fit: 'fill',
-    });
-  const grain = async (cell: number, strength: number) => ({
-    input: await layer(cell, 1)
-      .linear(strength, 128 * (1 - strength))
-      .raw()
-      .toBuffer(),
-    raw: { width, height, channels: 3 as const },
-    blend: 'overlay' as const,
-  });
-  return layer(260, 3)
-    .modulate({ saturation: 0.35 })
-    .composite(await Promise.all([grain(40, 0.45), grain(9, 0.3), grain(3, 0.25)]))
+  const [pixels, grain] = await Promise.all([blots(String(seed), 260, width, height), (sharedGrain ??= makeGrain())]);
+  const shades = new Uint8ClampedArray(pixels.length);
+  for (let y = 0, at = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const light = 64 + (grain[(y % GRAIN_TILE) * GRAIN_TILE + (x % GRAIN_TILE)] ?? 0);
+      for (const end = at + 3; at < end; at++) shades[at] = light + ((pixels[at] ?? 0) >> 1);
+    }
+  }
+  return sharp(shades, { raw: { width, height, channels: 3 } })
     .jpeg({ quality: 80 })
     .toBuffer();
 }
