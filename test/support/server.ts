@@ -13,17 +13,16 @@ export interface TestServer extends Installation {
 
 export type TestServerOptions = InstallationOptions & { parts?: Partial<Parts> };
 
-/** The real renderer, started by the first PDF, since most test files seal none. */
-function rendererOnDemand(): PdfRenderer {
-  let started: Promise<PdfRenderer> | undefined;
-  return {
-    async render(request) {
-      started ??= import('../../dev/pdf').then(({ startSourcePdfRenderer }) => startSourcePdfRenderer());
-      return (await started).render(request);
-    },
-    close: async () => (await started)?.close(),
-  };
-}
+let renderer: Promise<PdfRenderer> | undefined;
+
+/** The real renderer is slow to start, so the first PDF starts it and it serves until the process ends. */
+const sharedRenderer: PdfRenderer = {
+  async render(request) {
+    renderer ??= import('../../dev/pdf').then(({ startSourcePdfRenderer }) => startSourcePdfRenderer());
+    return (await renderer).render(request);
+  },
+  close: async () => undefined,
+};
 
 /** The server from source, in this process. Models bind to one database, so run one at a time in a process. */
 export async function startTestServer({ parts, ...given }: TestServerOptions = {}): Promise<TestServer> {
@@ -33,7 +32,7 @@ export async function startTestServer({ parts, ...given }: TestServerOptions = {
     const server = await startServer(settings, {
       logger: pino({ level: 'error' }),
       mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-      pdf: rendererOnDemand(),
+      pdf: sharedRenderer,
       ...parts,
     });
     return { ...installation, services: server.services, stop: () => server.stop().finally(remove) };
