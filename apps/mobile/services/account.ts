@@ -1,7 +1,7 @@
 import type { SignIn } from '@treile/domain';
 import { Image } from 'expo-image';
 import { useQueue } from '@/stores/queue';
-import { currentUserId } from '@/stores/session';
+import { currentUserId, useSession } from '@/stores/session';
 import { api, authorization, request } from './api';
 import { deviceFiles } from './deviceFiles';
 import { downloadsFolder } from './files';
@@ -23,6 +23,7 @@ export async function signOut(): Promise<void> {
     ...(useQueue.getState().writes.length === 0 ? [recordsFolder(userId)] : []),
   ];
   await forgetSignIn({ expired: false });
+  useSession.setState({ returnTo: '/' });
   request({ method: 'post', url: '/auth/logout', headers }).catch(() => undefined);
   for (const folder of folders)
     for (const name of await deviceFiles.list(folder)) await deviceFiles.remove(`${folder}/${name}`);

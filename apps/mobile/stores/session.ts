@@ -10,6 +10,8 @@ interface SessionState {
   siteId: string | null;
   /** Set when the server, not the user, ended the sign-in. */
   expiredEmail: string | null;
+  /** The screen that signing in leads to. */
+  returnTo: string;
 }
 
 export const useSession = create<SessionState>(() => ({
@@ -18,6 +20,7 @@ export const useSession = create<SessionState>(() => ({
   companyId: null,
   siteId: null,
   expiredEmail: null,
+  returnTo: '/',
 }));
 
 export function currentUserId(): string | undefined {

@@ -5,7 +5,7 @@ import { getDocument, type PDFPageProxy, type RenderTask } from 'pdfjs-dist/lega
 /** The page says `ready`, the app answers with the PDF in base64, and the page says `shown` or `failed`. */
 export type ViewerMessage = 'ready' | 'shown' | 'failed';
 
-const PAGE_PIXELS = 1700;
+const PAGE_PIXELS = Math.min(1700, screen.width * devicePixelRatio * 2.5);
 const pages = document.querySelector('main') as HTMLElement;
 const webView = (window as { ReactNativeWebView?: { postMessage: (message: string) => void } }).ReactNativeWebView;
 

@@ -1,4 +1,5 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+// The library's formatting functions would bring all of date-fns into the app.
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 /** A calendar day as `YYYY-MM-DD`. Days compare as strings, so Chile's missing midnight never matters. */
 export type Day = string;
@@ -10,8 +11,17 @@ export const CHILE_TIME_ZONE = 'America/Santiago';
 const DAY_MS = 86_400_000;
 const MONTHS = ['ene', 'feb', 'mar', 'abr', 'may', 'jun', 'jul', 'ago', 'sep', 'oct', 'nov', 'dic'];
 
+const twoDigits = (...parts: number[]): string[] => parts.map((part) => String(part).padStart(2, '0'));
+
 export function chileDay(moment: Date | Instant = new Date()): Day {
-  return formatInTimeZone(moment, CHILE_TIME_ZONE, 'yyyy-MM-dd');
+  const local = toZonedTime(moment, CHILE_TIME_ZONE);
+  return twoDigits(local.getFullYear(), local.getMonth() + 1, local.getDate()).join('-');
+}
+
+/** `14:05` */
+export function chileTime(moment: Date | Instant): string {
+  const local = toZonedTime(moment, CHILE_TIME_ZONE);
+  return twoDigits(local.getHours(), local.getMinutes()).join(':');
 }
 
 export function isDay(value: string): boolean {
@@ -51,5 +61,5 @@ export function formatDay(day: Day): string {
 
 /** `7 ene 2027, 14:05`, in Chilean time. */
 export function formatInstant(moment: Date | Instant): string {
-  return `${formatDay(chileDay(moment))}, ${formatInTimeZone(moment, CHILE_TIME_ZONE, 'HH:mm')}`;
+  return `${formatDay(chileDay(moment))}, ${chileTime(moment)}`;
 }

@@ -1,14 +1,12 @@
-import { Redirect, Slot, useGlobalSearchParams, useSegments, type Href } from 'expo-router';
+import { Redirect, Slot, useSegments, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSession } from '@/stores/session';
-
-const OWN_PATH = /^(\/[\w-]+)+$/;
 
 /** Leads on once someone is signed in, to the screen that they had asked for. */
 export function AuthLayout(): ReactElement {
   const signedIn = useSession((state) => state.signIn !== null);
-  const { next = '' } = useGlobalSearchParams<{ next?: string }>();
+  const returnTo = useSession((state) => state.returnTo);
   // A link with a code opens even if somebody is signed in on this device.
   const hasCode = (useSegments() as string[]).includes('[code]');
-  return signedIn && !hasCode ? <Redirect href={(OWN_PATH.test(next) ? next : '/') as Href} /> : <Slot />;
+  return signedIn && !hasCode ? <Redirect href={returnTo as Href} /> : <Slot />;
 }

@@ -28,7 +28,8 @@ export function FileImage({ fileKey, label, full = false, fit = 'cover', style }
       {source && (
         <Image
           source={source}
-          alt={label}
+          accessible
+          accessibilityLabel={label}
           contentFit={fit}
           onLoad={() => setShownWhile((before) => before ?? online)}
           style={StyleSheet.absoluteFill}

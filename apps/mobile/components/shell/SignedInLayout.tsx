@@ -1,5 +1,5 @@
-import { Redirect, Stack, usePathname } from 'expo-router';
-import { lazy, Suspense, type ReactElement } from 'react';
+import { Redirect, Stack, usePathname, useSegments } from 'expo-router';
+import { lazy, Suspense, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UserContext } from '@/contexts/UserContext';
 import { useDesktop } from '@/hooks/appearance';
@@ -10,11 +10,6 @@ import { TopBar } from './TopBar';
 
 // The toast library brings ten icon tables with it, so it stays out of the first load.
 const ToastHost = lazy(() => import('@/components/ui/ToastHost').catch(() => ({ default: () => <></> })));
-
-function ToSignIn(): ReactElement {
-  const next = usePathname();
-  return <Redirect href={{ pathname: '/sign-in', params: next === '/' || next === '/sign-in' ? {} : { next } }} />;
-}
 
 function Workspace(): ReactElement {
   const desktop = useDesktop();
@@ -36,7 +31,13 @@ function Workspace(): ReactElement {
 
 export function SignedInLayout(): ReactElement {
   const user = useSession((state) => state.signIn?.user);
-  if (!user) return <ToSignIn />;
+  const pathname = usePathname();
+  // Losing the user unmounts the screens, and the path then falls back to the root for a moment.
+  const inside = useSegments()[0] === '(app)' && (user !== undefined || pathname !== '/');
+  useEffect(() => {
+    if (inside) useSession.setState({ returnTo: pathname });
+  }, [inside, pathname]);
+  if (!user) return <Redirect href="/sign-in" />;
   return (
     <UserContext value={user}>
       <Workspace key={user.id} />

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
 import type { IconName } from '@/constants/Icons';
 import { typography } from '@/constants/Theme';
@@ -16,18 +17,25 @@ interface ActionMenuProps {
 
 export function ActionMenu({ actions, label = 'Más acciones', icon = 'more' }: ActionMenuProps): ReactElement | null {
   const colors = useColors();
+  const opener = useRef<View>(null);
   const [open, setOpen] = useState(false);
+  const [anchor, setAnchor] = useState({ x: 0, y: 0 });
   const [, run] = useTask();
   const offered = actions.flatMap((action) => action || []);
   if (offered.length === 0) return null;
-  return (
+  const show = (): void => {
+    opener.current?.measureInWindow((x, y, width, height) => setAnchor({ x: x + width, y: y + height }));
+    setOpen(true);
+  };
+  // Mounted only while open: a closed Paper menu plays its hiding animation on mount, and loses a tap made meanwhile.
+  const menu = open && (
     <Menu
-      visible={open}
+      key={`${anchor.x},${anchor.y}`}
+      visible
       onDismiss={() => setOpen(false)}
-      anchorPosition="bottom"
       overlayAccessibilityLabel="Cerrar el menú"
       contentStyle={{ borderWidth: 1, borderColor: colors.border }}
-      anchor={<IconButton icon={icon} label={label} onPress={() => setOpen(true)} />}
+      anchor={anchor}
     >
       {offered.map(({ label: title, icon: glyph, onPress, destructive }) => (
         <Menu.Item
@@ -42,5 +50,11 @@ export function ActionMenu({ actions, label = 'Más acciones', icon = 'more' }: 
         />
       ))}
     </Menu>
+  );
+  return (
+    <View ref={opener} collapsable={false}>
+      <IconButton icon={icon} label={label} onPress={show} />
+      {menu}
+    </View>
   );
 }
