@@ -2,6 +2,8 @@ import which from 'which';
 
 const executablePath =
   process.env.CHROMIUM_PATH ||
+  // Where it is installed, the headless build takes half the time to open a page.
+  which.sync('chromium-headless-shell', { nothrow: true }) ||
   which.sync('chromium', { nothrow: true }) ||
   which.sync('chromium-browser', { nothrow: true });
 if (!executablePath) throw new Error('Chromium was not found. Put it on PATH, or name it in CHROMIUM_PATH.');

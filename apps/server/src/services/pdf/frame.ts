@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import type { CanvasElement, Content, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { BIRD_PATH } from '../logo';
 import { printable } from './printable';
@@ -75,7 +74,7 @@ function footer({ reference }: Letterhead, page: number, pageCount: number): Con
   };
 }
 
-/** The page that every document shares. Images go in as bytes, since pdfmake may open no file. */
+/** The page that every document shares. Images go in by path: given bytes, pdfmake hashes each in JavaScript. */
 export function framed(request: PdfRequest): TDocumentDefinitions {
   const { letterhead, body, images } = request;
   return {
@@ -87,7 +86,7 @@ export function framed(request: PdfRequest): TDocumentDefinitions {
     info: { title: `${letterhead.title} · ${letterhead.reference}`, author: letterhead.companyName, creator: 'Treile' },
     defaultStyle: bodyStyle,
     styles,
-    images: Object.fromEntries(Object.entries(images).map(([key, { path }]) => [key, readFileSync(path) as never])),
+    images: Object.fromEntries(Object.entries(images).map(([key, { path }]) => [key, path])),
     header: () => printable(header(request)),
     footer: (page, pageCount) => printable(footer(letterhead, page, pageCount)),
     content: printable(body, BODY_WIDTH),

@@ -10,7 +10,6 @@ import { tableLayouts } from './table';
 pdfmake.setFonts(fonts);
 pdfmake.setTableLayouts(tableLayouts);
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy(() => false);
 
 let opened: Promise<P12Signer> | undefined;
 
@@ -28,6 +27,9 @@ export async function checkSeal(): Promise<void> {
 }
 
 export default async function renderAndSeal(request: PdfRequest): Promise<unknown> {
+  // Only this document's own images may be opened. A worker renders one document at a time.
+  const paths = new Set(Object.values(request.images).map(({ path }) => path));
+  pdfmake.setLocalAccessPolicy((path) => paths.has(path));
   const pdf = await PDF.load(await pdfmake.createPdf(framed(request)).getBuffer());
   const { bytes } = await pdf.sign({ signer: await openSeal(), level: 'B-B', reason: 'Sello de integridad de Treile' });
   return move(bytes);
