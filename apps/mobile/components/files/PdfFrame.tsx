@@ -33,6 +33,9 @@ export function PdfFrame({ title, onMessage }: PdfFrameProps): ReactElement {
       aria-label={title}
       originWhitelist={['*']}
       source={{ html }}
+      // Short of memory, the system ends the page and would leave the view blank.
+      onContentProcessDidTerminate={() => onMessage('failed')}
+      onRenderProcessGone={() => onMessage('failed')}
       onMessage={({ nativeEvent }) => {
         const reply = onMessage(nativeEvent.data as ViewerMessage);
         if (reply) view.current?.postMessage(reply);

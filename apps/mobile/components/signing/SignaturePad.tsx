@@ -16,6 +16,10 @@ export function SignaturePad({ onChange, onDrawing }: SignaturePadProps): ReactE
       {...pen}
       penColor={signatureColors.ink}
       webStyle={BARE_CANVAS}
+      // Or Android hands an upward stroke to the sheet before `onBegin` can stop its scrolling.
+      nestedScrollEnabled
+      // The pad comes back blank if the system ends its page, and what is not seen must not be signed.
+      onLoadEnd={() => onChange('')}
       onBegin={() => onDrawing(true)}
       onEnd={() => {
         onDrawing(false);

@@ -2,6 +2,7 @@ import { CHILE_TIME_ZONE, chileDay, formatDay, type Day } from '@treile/domain';
 import { useState, type ReactElement } from 'react';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import type { FieldBinding } from '@/hooks/form';
+import { today } from '@/services/clock';
 import { ControlFace } from './ControlFace';
 import { Field, type FieldProps } from './Field';
 import { Touchable } from './Touchable';
@@ -19,11 +20,13 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
         isVisible={open}
         mode="date"
         // Around noon in Chile, which is the same day whatever the season.
-        date={value ? new Date(`${value}T15:00:00Z`) : undefined}
+        date={new Date(`${value || today()}T15:00:00Z`)}
         timeZoneName={CHILE_TIME_ZONE}
         locale="es-CL"
         confirmTextIOS="Aceptar"
         cancelTextIOS="Cancelar"
+        positiveButton={{ label: 'Aceptar' }}
+        negativeButton={{ label: 'Cancelar' }}
         onCancel={() => setOpen(false)}
         onConfirm={(date) => {
           setOpen(false);

@@ -20,6 +20,8 @@ export function SystemPicker<Value extends string>({
       <View aria-hidden>{children}</View>
       <Picker
         aria-label={label}
+        // Android's picker passes on only this one.
+        accessibilityLabel={label}
         prompt={label}
         selectedValue={value}
         onValueChange={(chosen) => onChange(chosen)}
