@@ -1,0 +1,90 @@
+import { getRandomValues, randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { render } from '@testing-library/react-native';
+import type { AxiosInstance } from 'axios';
+import { Camera } from '../native/camera';
+import { datePickerModule } from '../native/datePicker';
+import { Disk } from '../native/disk';
+import { fileSystemModule } from '../native/fileSystem';
+import { Keychain } from '../native/keychain';
+import { manipulatorModule } from '../native/manipulator';
+import { Network, PhoneFormData } from '../native/network';
+import { ShareSheet } from '../native/shareSheet';
+import { Storage } from '../native/storage';
+import { System } from '../native/system';
+import { WebViews } from '../native/webViews';
+import { AppProcess } from './appProcess';
+
+const ROUTES = join(__dirname, '../../app');
+
+/** Every run shares these with the tests, so that an imported `screen` shows whichever run is the current one. */
+const renderer = Object.fromEntries(
+  ['react', 'react/jsx-runtime', '@testing-library/react-native'].map((name) => [name, jest.requireActual(name)]),
+);
+
+/** What a phone keeps between runs of the app. One app runs at a time. */
+export class Phone {
+  private static readonly inUse: Phone[] = [];
+
+  readonly disk = new Disk();
+  readonly storage = new Storage();
+  readonly keychain = new Keychain();
+  readonly camera = new Camera(this.disk);
+  readonly network = new Network();
+  readonly shareSheet = new ShareSheet();
+  readonly webViews = new WebViews();
+  readonly system = new System();
+  private app?: AppProcess;
+  private unmount?: () => void;
+
+  constructor() {
+    Phone.inUse.push(this);
+  }
+
+  static discardAll() {
+    for (const phone of Phone.inUse.splice(0)) {
+      phone.kill();
+      phone.disk.remove();
+    }
+  }
+
+  /** Starts the real routes from freshly loaded modules, ending any run before it: nothing in memory carries over. */
+  launch(url = '/') {
+    Phone.inUse.forEach((phone) => phone.kill());
+    const app = (this.app = new AppProcess());
+    jest.resetModules();
+    for (const [name, module] of Object.entries({ ...renderer, ...this.nativeModules(app) }))
+      jest.doMock(name, () => module);
+    Object.assign(globalThis, { FormData: PhoneFormData });
+    this.system.attach(app, jest.requireActual('react-native'));
+    jest.requireActual<{ http: AxiosInstance }>('@/services/api').http.defaults.adapter = this.network.adapter(app);
+
+    // Not `renderRouter`, whose fake timers would run the app's timeouts out while the server is still answering.
+    const { getMockContext } = jest.requireActual('expo-router/testing-library');
+    const { ExpoRoot } = jest.requireActual('expo-router');
+    this.unmount = render(<ExpoRoot context={getMockContext(ROUTES)} location={url} />).unmount;
+  }
+
+  /** As the system does it: the app gets no chance to save anything. */
+  kill() {
+    if (!this.app?.alive) return;
+    this.app.alive = false;
+    this.unmount?.();
+    this.app.kill();
+  }
+
+  private nativeModules(app: AppProcess) {
+    return {
+      '@react-native-async-storage/async-storage': this.storage.module(app),
+      '@react-native-community/datetimepicker': datePickerModule,
+      'expo-crypto': { randomUUID, getRandomValues },
+      'expo-file-system': fileSystemModule(app, this.disk),
+      'expo-image-manipulator': manipulatorModule(app, this.disk),
+      'expo-image-picker': this.camera.module(app),
+      'expo-network': this.network.module(app),
+      'expo-secure-store': this.keychain.module(app),
+      'expo-sharing': this.shareSheet.module(app),
+      'react-native-webview': this.webViews.module(),
+    };
+  }
+}
