@@ -13,9 +13,11 @@ import {
   type Company,
   type CompanyInput,
   type Finding,
+  type InspectionSchedule,
   type Proof,
   type Result,
   type Role,
+  type ScheduleInput,
   type SignInput,
   type Site,
   type TimelineEntry,
@@ -141,4 +143,31 @@ export async function actionsOn(account: Account, record: { id: string }): Promi
 
 export async function findingsIn(account: Account, { companyId }: { companyId: string }): Promise<Finding[]> {
   return (await account.get(`/findings?companyId=${companyId}&limit=200`)).items;
+}
+
+/** The one finding of a new, unsigned audit. */
+export async function createFinding(
+  account: Account,
+  company: CompanyWithSite,
+  { note, ...assignment }: Partial<AnswerFinding> & { note?: string } = {},
+): Promise<Finding> {
+  const audit = await createAudit(account, { company });
+  await answerAudit(account, audit, [{ ...failing(audit, 'item-1', assignment), note }]);
+  return account.get(`/findings/${findingIdFor(audit.id, 'item-1')}`);
+}
+
+export async function createSchedule(
+  account: Account,
+  company: CompanyWithSite,
+  details: Partial<ScheduleInput> = {},
+): Promise<InspectionSchedule> {
+  const templateId = details.templateId ?? (await createTemplate(account, 1)).id;
+  const place = { companyId: company.id, siteId: company.site.id, ownerId: account.user.id };
+  return account.post('/inspection-schedules', {
+    ...place,
+    templateId,
+    frequency: 'weekly',
+    startsOn: chileDay(),
+    ...details,
+  });
 }

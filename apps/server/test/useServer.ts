@@ -1,6 +1,7 @@
 import { beforeAll } from 'vitest';
 import { register, type Account } from '../../../test/support/client';
 import { startTestServer, type TestServer, type TestServerOptions } from '../../../test/support/server';
+import { until } from '../../../test/support/until';
 
 export type ServerInUse = TestServer & { admin: Account };
 
@@ -13,4 +14,17 @@ export function useServer(options?: TestServerOptions): ServerInUse {
     return server.stop;
   });
   return inUse;
+}
+
+/** Resolves once no job is due or running. */
+export async function jobsDone({ database }: TestServer): Promise<void> {
+  await until(
+    'the jobs',
+    async () =>
+      (
+        await database.query(
+          'SELECT FROM graphile_worker.jobs WHERE run_at <= now() AND (attempts < max_attempts OR locked_at IS NOT NULL)',
+        )
+      ).length === 0,
+  );
 }

@@ -1,6 +1,6 @@
 import { array, object, type InferType } from 'yup';
 import type { Instant } from './dates';
-import { field, hasNoRepeats } from './fields';
+import { editOf, field, hasNoRepeats } from './fields';
 import { limits } from './limits';
 import { formatNumber } from './text';
 
@@ -28,12 +28,15 @@ export const checklistItemsSchema = array(checklistItemSchema.required())
   .max(limits.templateItems, `Una lista puede tener hasta ${formatNumber(limits.templateItems)} ítems.`)
   .test('distinct', 'Hay ítems con el mismo identificador.', (items) => hasNoRepeats(items, (item) => item.id));
 
-export const templateCreateSchema = object({
-  id: field.id(),
-  type: field.choice(auditTypeLabels).default('custom'),
+export const templateFormSchema = object({
   name: field.text().required('Escriba el nombre de la lista.'),
   items: checklistItemsSchema.required(),
 });
+export const templateCreateSchema = templateFormSchema.shape({
+  id: field.id(),
+  type: field.choice(auditTypeLabels).default('custom'),
+});
+export const templateEditSchema = editOf(templateFormSchema);
 export type TemplateInput = InferType<typeof templateCreateSchema>;
 
 export interface ChecklistTemplate {

@@ -63,3 +63,11 @@ export function formatDay(day: Day): string {
 export function formatInstant(moment: Date | Instant): string {
   return `${formatDay(chileDay(moment))}, ${chileTime(moment)}`;
 }
+
+/** `Vence hoy`, `Vence en 3 días`, `Venció ayer` */
+export function describeDeadline(due: Day, today: Day): string {
+  const days = daysBetween(today, due);
+  if (days > 30) return `Vence el ${formatDay(due)}`;
+  const near = ['Venció ayer', 'Vence hoy', 'Vence mañana'][days + 1];
+  return near ?? (days > 0 ? `Vence en ${days} días` : `Venció hace ${-days} días`);
+}

@@ -1,8 +1,10 @@
 import { object, type InferType } from 'yup';
 import { listQuerySchema } from './api';
+import type { Comment } from './comments';
 import { formatDay, type Day, type Instant } from './dates';
-import { field } from './fields';
-import type { TimelineWording } from './timeline/entry';
+import { editOf, field } from './fields';
+import { limits } from './limits';
+import { labelledField, namedField, type TimelineWording } from './timeline/entry';
 
 export const severityLabels = { low: 'Baja', medium: 'Media', high: 'Alta' } as const;
 export type Severity = keyof typeof severityLabels;
@@ -34,10 +36,19 @@ export interface Finding {
   progress: FindingProgress;
   state: FindingState;
   closedAt: Instant | null;
+  closedBy: string | null;
+  closingNote: string;
   photoKeys: string[];
   evidenceKeys: string[];
+  comments: Comment[];
   createdAt: Instant;
 }
+
+type FollowUp =
+  'progress' | 'state' | 'closedAt' | 'closedBy' | 'closingNote' | 'evidenceKeys' | 'comments' | 'createdAt';
+
+/** A finding as its source states it. `origin` is the place that raised it, the same in every version of the source. */
+export type RaisedFinding = Omit<Finding, FollowUp> & { origin: string };
 
 export const assignmentSchema = object({
   severity: field.choice(severityLabels).required('Elija la gravedad.'),
@@ -46,11 +57,31 @@ export const assignmentSchema = object({
 });
 export type Assignment = InferType<typeof assignmentSchema>;
 
+export const findingEditSchema = editOf(assignmentSchema).shape({
+  state: field.choice({ open: true, in_progress: true }),
+});
+export type FindingEdit = Partial<Assignment> & { state?: 'open' | 'in_progress' };
+
+export const closeFindingSchema = object({
+  note: field
+    .text(limits.noteLength)
+    .test('evidence', 'Para cerrar, escriba qué se hizo o agregue una foto.', (note, { parent }) =>
+      Boolean(note || parent.evidenceKeys?.length),
+    ),
+  evidenceKeys: field.photoKeys(),
+});
+export type CloseFindingInput = InferType<typeof closeFindingSchema>;
+
 export const findingQuerySchema = listQuerySchema.shape({
-  state: field.choice(findingStateLabels),
+  state: field.choice({ ...findingStateLabels, pending: true }),
+  siteId: field.id(),
+  severity: field.choice(severityLabels),
+  ownerId: field.id(),
   sourceId: field.id(),
 });
 export type FindingQuery = InferType<typeof findingQuerySchema>;
+
+export const findingExportSchema = findingQuerySchema.shape({ companyId: field.id().required() });
 
 export function findingState({ progress, dueDate }: Pick<Finding, 'progress' | 'dueDate'>, today: Day): FindingState {
   return progress !== 'closed' && dueDate < today ? 'overdue' : progress;
@@ -60,11 +91,17 @@ export const findingWording: TimelineWording = {
   noun: 'el hallazgo',
   fields: {
     description: 'Descripción',
-    severity: { label: 'Gravedad', show: (value) => severityLabels[value as Severity] },
-    ownerId: { label: 'Responsable', show: (value, nameOf) => nameOf(value) },
+    severity: labelledField('Gravedad', severityLabels),
+    ownerId: namedField('Responsable'),
     dueDate: { label: 'Plazo', show: formatDay },
+    progress: labelledField('Estado', findingStateLabels),
   },
   actions: {
+    closed: () => ({ sentence: 'cerró el hallazgo', details: [] }),
+    reopened: () => ({ sentence: 'reabrió el hallazgo', details: [] }),
+    overdue: ({ dueDate }) => ({
+      sentence: `marcó el hallazgo como vencido: el plazo era el ${formatDay(String(dueDate))}`,
+    }),
     withdrawn: () => ({ sentence: 'retiró el hallazgo' }),
     reinstated: () => ({ sentence: 'volvió a levantar el hallazgo' }),
   },

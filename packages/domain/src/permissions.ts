@@ -15,7 +15,7 @@ const table = {
   account: { use: everyone },
   companies: { read: everyone, readAll: staff, edit: prevention },
   audits: { read: staff, edit: prevention, sign: prevention },
-  findings: { read: everyone, readAll: staff, edit: prevention },
+  findings: { read: everyone, readAll: staff, workOnOwn: everyone, edit: prevention },
   dashboard: { read: staff },
 } satisfies Record<string, Record<string, Role[]>>;
 

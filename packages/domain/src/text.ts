@@ -42,3 +42,7 @@ export function counted(count: number, one: string, many = `${one}s`): string {
 export function dotted(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function abridge(text: string, length: number): string {
+  return text.length > length ? `${storableText(text.slice(0, length - 1)).trimEnd()}…` : text;
+}

@@ -3,10 +3,12 @@ import { auth } from './auth/routes';
 import { checklistTemplates } from './checklist-templates/routes';
 import { companies } from './companies/routes';
 import { dashboard } from './dashboard/routes';
+import { digest } from './digest/digest';
 import { fieldPack } from './field-pack/routes';
 import { files } from './files/routes';
 import { findings } from './findings/routes';
 import { health } from './health/routes';
+import { inspectionSchedules } from './inspection-schedules/routes';
 import type { ApiModule } from './module';
 import { proofs } from './proofs/routes';
 import { sites } from './sites/routes';
@@ -19,10 +21,12 @@ export const modules: ApiModule[] = [
   checklistTemplates,
   companies,
   dashboard,
+  digest,
   fieldPack,
   files,
   findings,
   health,
+  inspectionSchedules,
   proofs,
   sites,
   timeline,

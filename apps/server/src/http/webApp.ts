@@ -1,5 +1,6 @@
 import { extname } from 'node:path';
-import express, { Router } from 'express';
+import { Router } from 'express';
+import expressStaticGzip from 'express-static-gzip';
 import { contentSecurityPolicy } from 'helmet';
 
 const CONTENT_HASH = /[.-][0-9a-f]{32}\./;
@@ -20,9 +21,17 @@ export function exportedWebApp(directory: string): Router {
       }),
     )
     .use(
-      express.static(directory, {
-        setHeaders: (response, path) =>
-          response.set('Cache-Control', CONTENT_HASH.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+      expressStaticGzip(directory, {
+        enableBrotli: true,
+        orderPreference: ['br'],
+        index: false,
+        serveStatic: {
+          setHeaders: (response, path) =>
+            response.setHeader(
+              'Cache-Control',
+              CONTENT_HASH.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+            ),
+        },
       }),
     )
     .get('/{*screen}', (request, response, next) => {

@@ -42,6 +42,8 @@ export interface Scope {
 /** One transaction, with the timeline entries that it will append. */
 export interface Work extends Scope {
   transaction: Transaction;
+  /** Null when Treile itself acts, or a person with no account. */
+  actorId: string | null;
   /** When the person did it, never later than now. */
   deviceAt: Instant;
   log: (entityType: EntityType, entityId: string, action: string, data?: TimelineData) => void;

@@ -54,14 +54,14 @@ export function lockOwned<Row extends OwnedRow>(
   return findOwned(work, table, id, { ...options, lock: Transaction.LOCK.NO_KEY_UPDATE });
 }
 
-/** Checks ids that came inside a body. */
+/** Checks ids that came inside a body, skipping those that were left out. */
 export async function assertOwned<Row extends OwnedRow>(
   scope: Scope,
   table: ModelStatic<Row>,
-  ids: string[],
+  ids: (string | null | undefined)[],
   where: Partial<Attributes<Row>> = {},
 ): Promise<void> {
-  const id = [...new Set(ids)];
+  const id = [...new Set(ids)].filter(Boolean);
   if (id.length === 0) return;
   const found = await findAllOwned(scope, table, {
     where: { ...where, id },
@@ -123,6 +123,15 @@ export async function setArchived(
     { archivedAt: archived ? work.deviceAt : null },
     archived ? 'archived' : 'unarchived',
   );
+}
+
+/** The operation behind `POST /x/:id/archive`, for a record that may be archived in any state. */
+export function archiving<Row extends OwnedRow & { archivedAt: Instant | null }>(
+  entityType: EntityType,
+  table: ModelStatic<Row>,
+) {
+  return async (work: Work, { id, input }: { id: string; input: { archived: boolean } }): Promise<void> =>
+    setArchived(work, entityType, await lockOwned(work, table, id), input.archived);
 }
 
 /** For `.catch`: turns a broken unique rule into a message at `field`. */

@@ -4,6 +4,7 @@ import { makeSignature } from '../../../../test/support/photos';
 import {
   createAnsweredAudit,
   createAudit,
+  createSchedule,
   createSignedAudit,
   createTemplate,
   signatureFor,
@@ -34,6 +35,7 @@ export const examples: Examples = {
         companyId: organization.company.id,
         siteId: organization.company.site.id,
         templateId: (await createTemplate(organization.admin)).id,
+        scheduleId: (await createSchedule(organization.admin, organization.company)).id,
         answers: await failingAnswers(organization, caller),
       },
     }),

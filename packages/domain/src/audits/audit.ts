@@ -1,7 +1,7 @@
 import { array, object, type InferType } from 'yup';
 import { listQuerySchema } from '../api';
 import { auditTypeLabels, checklistItemsSchema, type AuditType, type ChecklistItem } from '../checklists';
-import type { Instant } from '../dates';
+import type { Day, Instant } from '../dates';
 import { field, hasNoRepeats } from '../fields';
 import { assignmentSchema, type Assignment } from '../findings';
 import { limits } from '../limits';
@@ -51,6 +51,9 @@ export interface AuditSummary extends AuditTally {
   /** The first version, which all versions share. */
   rootId: string;
   previousId: string | null;
+  /** The recurring inspection that it carries out, and the date that was due. */
+  scheduleId: string | null;
+  scheduledFor: Day | null;
   supersededAt: Instant | null;
   archivedAt: Instant | null;
 }
@@ -99,6 +102,8 @@ export const auditCreateSchema = auditFormSchema.shape({
   companyId: field.id().required(),
   title: field.text(),
   startedAt: field.instant(),
+  scheduleId: field.id(),
+  scheduledFor: field.day(),
   items: checklistItemsSchema,
   answers: answerEdits,
 });

@@ -1,7 +1,7 @@
 import { formatDay } from '../dates';
 import { severityLabels } from '../findings';
 import { counted } from '../text';
-import type { NameLookup, TimelineWording } from '../timeline/entry';
+import { namedField, type NameLookup, type TimelineWording } from '../timeline/entry';
 import { resultLabels, type Answer, type AnswerFinding } from './audit';
 
 export interface AnswerChange {
@@ -38,7 +38,7 @@ export const auditWording: TimelineWording = {
   noun: 'la auditoría',
   fields: {
     subject: 'Qué se inspecciona',
-    siteId: { label: 'Centro de trabajo', show: (value, nameOf) => nameOf(value) },
+    siteId: namedField('Centro de trabajo'),
   },
   actions: {
     answered: (data, nameOf) => {

@@ -1,6 +1,8 @@
 import { auditWording } from '../audits/wording';
 import { companyWording, siteWording } from '../companies';
 import { findingWording } from '../findings';
+import { scheduleWording } from '../schedules';
+import { counted } from '../text';
 import type { EntryDescription, FieldWording, NameLookup, TimelineData, TimelineEntry, TimelineWording } from './entry';
 
 const wordings = {
@@ -15,6 +17,7 @@ const wordings = {
   checklist_template: { noun: 'la lista de verificación', fields: { name: 'Nombre' } },
   audit: auditWording,
   finding: findingWording,
+  inspection_schedule: scheduleWording,
 } satisfies Record<string, TimelineWording>;
 
 export type EntityType = keyof typeof wordings;
@@ -24,6 +27,8 @@ const sharedSentences: Record<string, (noun: string, data: TimelineData) => stri
   deleted: (noun) => `eliminó ${noun}`,
   archived: (noun) => `archivó ${noun}`,
   unarchived: (noun) => `desarchivó ${noun}`,
+  commented: (_noun, { photos }) =>
+    photos ? `comentó y adjuntó ${counted(Number(photos), 'foto')}` : 'agregó un comentario',
   signed: (noun) => `firmó ${noun}`,
   sealed: (_noun, data) => `selló el PDF con el folio ${String(data.folio)}`,
   versioned: (_noun, data) => `creó la versión ${String(data.version)}`,

@@ -46,3 +46,12 @@ export interface TimelineWording {
   fields: Record<string, string | FieldWording>;
   actions?: Record<string, (data: TimelineData, nameOf: NameLookup) => EntryDescription>;
 }
+
+/** A field that holds the id of a person, site or company. */
+export function namedField(label: string): FieldWording {
+  return { label, show: (id, nameOf) => nameOf(id) };
+}
+
+export function labelledField(label: string, labels: Record<string, string>): FieldWording {
+  return { label, show: (value) => labels[value] ?? '' };
+}

@@ -25,7 +25,7 @@ export function summarize(audit: AuditRow): AuditSummary {
   return {
     ...pick(audit, ['id', 'companyId', 'siteId', 'templateId', 'type', 'title', 'subject', 'state', 'auditorId']),
     ...pick(audit, ['itemCount', 'answeredCount', 'failCount', 'compliancePct', 'startedAt', 'signedAt']),
-    ...pick(audit, ['version', 'rootId', 'previousId', 'supersededAt', 'archivedAt']),
+    ...pick(audit, ['version', 'rootId', 'previousId', 'scheduleId', 'scheduledFor', 'supersededAt', 'archivedAt']),
   };
 }
 

@@ -14,13 +14,12 @@ import {
   type AuditContent,
   type AuditFacts,
   type Result,
-  type Severity,
 } from '@treile/domain';
 import type { Content } from 'pdfmake/interfaces';
 import * as block from '../../services/pdf/blocks';
 import type { ReportImages } from '../../services/pdf/request';
 import { table, type TableColumn, type TableRow } from '../../services/pdf/table';
-import { BODY_WIDTH, type Tone } from '../../services/pdf/theme';
+import { BODY_WIDTH, severityTones, type Tone } from '../../services/pdf/theme';
 import type { Signable } from '../../services/signing/signable';
 
 type NumberedItem = AnsweredItem & { number: number; firstPhoto: number };
@@ -32,7 +31,6 @@ interface Section {
 
 const RESULTS: Result[] = ['complies', 'fails', 'na'];
 const resultTones: Record<Result, Tone> = { complies: 'green', fails: 'red', na: 'neutral' };
-const severityTones: Record<Severity, Tone> = { low: 'yellow', medium: 'orange', high: 'red' };
 
 /** A longer note is printed once, in the detail, so that the findings can be read at a glance. */
 const BRIEF_NOTE = 600;

@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   answersByItem,
+  auditFindings,
+  auditOrigin,
   auditProgress,
   blankAnswer,
   editAnswer,
@@ -9,6 +11,7 @@ import {
   type Answer,
   type AnswerChange,
   type AnswerEdit,
+  type RaisedFinding,
 } from '@treile/domain';
 import { Users, type AuditRow } from '../../database/models';
 import type { Work, WriteCall } from '../../services/context';
@@ -16,8 +19,7 @@ import { attachImages } from '../../services/files/attachments';
 import { problems } from '../../services/problem';
 import { assertOwned } from '../../services/records';
 import { sql } from '../../services/sql';
-import type { RaisedFinding } from '../findings/raise';
-import { findingsOf, inheritedFindings, originOf, restateOwnFindings } from './findings';
+import { inheritedFindings, restateOwnFindings } from './findings';
 
 export async function storeAnswers(work: Work, auditId: string, answers: Answer[]): Promise<void> {
   await sql(
@@ -52,7 +54,7 @@ function changesFrom(
       );
     }
     // An item that already has a finding keeps it, whatever id the device proposes.
-    const keptId = before?.finding?.id ?? inheritedIds.get(originOf(audit, edit.itemId));
+    const keptId = before?.finding?.id ?? inheritedIds.get(auditOrigin(audit, edit.itemId));
     if (after.finding && keptId) after.finding = { ...after.finding, id: keptId };
     return isDeepStrictEqual(before, after) ? [] : { number, before, after };
   });
@@ -70,7 +72,7 @@ export async function saveAnswers(
   if (changes.length === 0) return;
   const before = changes.flatMap((change) => change.before ?? []);
   const after = changes.map((change) => change.after);
-  const raised = findingsOf(audit, after);
+  const raised = auditFindings(audit, after);
 
   call.log('audit', audit.id, 'answered', { answers: changes });
   await attachImages(
@@ -86,7 +88,7 @@ export async function saveAnswers(
       Users,
       raised.map((finding) => finding.ownerId),
     );
-  await restateOwnFindings(call, inherited, findingsOf(audit, before), raised);
+  await restateOwnFindings(call, inherited, auditFindings(audit, before), raised);
   const answers = [...answersByItem([...current, ...after]).values()];
   await audit.update(auditProgress(audit.items, answers), { transaction: call.transaction });
 }

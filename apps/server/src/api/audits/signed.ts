@@ -6,6 +6,7 @@ import type { WriteCall } from '../../services/context';
 import { problems } from '../../services/problem';
 import { lockOwned, onDuplicate, setArchived } from '../../services/records';
 import { signAsUser } from '../../services/signing/signAsUser';
+import { countInspection } from '../inspection-schedules/schedules';
 import { lockDraft } from './drafts';
 import { carryFindingsOver } from './findings';
 import { answersOf, currentContent, summarize } from './queries';
@@ -38,6 +39,7 @@ export async function signAudit(call: WriteCall, { id, input }: Arguments<SignIn
     { state: 'signed', signedAt: deviceAt, periodDay: audit.periodDay ?? chileDay(deviceAt) },
     { transaction },
   );
+  await countInspection(call, audit);
   if (!audit.previousId) return;
   await Audits.update({ supersededAt: deviceAt }, { where: { id: audit.previousId }, transaction });
   await carryFindingsOver(call, audit, answers);

@@ -1,9 +1,15 @@
-import { listQuerySchema, templateCreateSchema, type TemplateInput } from '@treile/domain';
-import { ChecklistTemplates } from '../../database/models';
+import {
+  archiveSchema,
+  listQuerySchema,
+  templateCreateSchema,
+  templateEditSchema,
+  type TemplateInput,
+} from '@treile/domain';
+import { ChecklistTemplates, InspectionSchedules } from '../../database/models';
 import { read, write, type Arguments } from '../../http/endpoint';
 import type { WriteCall } from '../../services/context';
 import { problems } from '../../services/problem';
-import { createRecord } from '../../services/records';
+import { archiving, createRecord, findAllOwned, lockOwned, updateRecord } from '../../services/records';
 import type { ApiModule } from '../module';
 import { builtInTemplates } from './built-in';
 import { listTemplates, readTemplate, usableTemplates } from './queries';
@@ -13,6 +19,25 @@ async function createTemplate(call: WriteCall, { input }: Arguments<TemplateInpu
   return (await createRecord(call, 'checklist_template', ChecklistTemplates, input)).id;
 }
 
+async function editTemplate(call: WriteCall, { id, input }: Arguments<Partial<TemplateInput>>): Promise<void> {
+  await updateRecord(call, 'checklist_template', await lockOwned(call, ChecklistTemplates, id), input);
+}
+
+/** A template is never deleted: a device may have started an audit from it offline. */
+async function archiveTemplate(call: WriteCall, args: Arguments<{ archived: boolean }>): Promise<void> {
+  const [schedule] = await findAllOwned(call, InspectionSchedules, {
+    where: { templateId: args.id, archivedAt: null },
+  });
+  if (schedule && args.input.archived)
+    throw problems.conflict(
+      'in_use',
+      'Una inspección programada usa esta lista. Termínela o cámbiele la lista primero.',
+    );
+  await archiving('checklist_template', ChecklistTemplates)(call, args);
+}
+
+const editing = { permission: 'audits.edit', reply: readTemplate } as const;
+
 export const checklistTemplates: ApiModule = {
   routes: [
     read({ path: '/checklist-templates', permission: 'audits.read', schema: listQuerySchema, run: listTemplates }),
@@ -20,11 +45,24 @@ export const checklistTemplates: ApiModule = {
     write({
       method: 'post',
       path: '/checklist-templates',
-      permission: 'audits.edit',
+      ...editing,
       schema: templateCreateSchema,
       status: 201,
       run: createTemplate,
-      reply: readTemplate,
+    }),
+    write({
+      ...editing,
+      method: 'patch',
+      path: '/checklist-templates/:id',
+      schema: templateEditSchema,
+      run: editTemplate,
+    }),
+    write({
+      ...editing,
+      method: 'post',
+      path: '/checklist-templates/:id/archive',
+      schema: archiveSchema,
+      run: archiveTemplate,
     }),
   ],
   readers: { checklist_template: 'audits.read' },

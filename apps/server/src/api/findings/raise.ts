@@ -1,16 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Finding } from '@treile/domain';
+import type { RaisedFinding } from '@treile/domain';
 import { Transaction } from 'sequelize';
 import { Findings, Users } from '../../database/models';
 import type { Work } from '../../services/context';
 import { holdFiles } from '../../services/files/attachments';
 import { problems } from '../../services/problem';
 import { assertOwned, updateRecord } from '../../services/records';
-
-/** A finding as its source states it. */
-export type RaisedFinding = Omit<Finding, 'progress' | 'state' | 'closedAt' | 'evidenceKeys' | 'createdAt'> & {
-  origin: string;
-};
+import { tellOwners } from './assignmentMail';
 
 function differences(before: RaisedFinding | undefined, after: RaisedFinding): Partial<RaisedFinding> {
   const changed = Object.entries(after).filter(
@@ -59,6 +55,10 @@ export async function restateFindings(work: Work, before: RaisedFinding[], after
     { transaction, returning: false },
   );
   for (const finding of created) work.log('finding', finding.id, 'created', { after: finding });
+  await tellOwners(
+    work,
+    after.map(({ id }) => id),
+  );
   await holdFiles(
     work,
     after.map(({ id, photoKeys }) => ({ entityType: 'finding', entityId: id, fileKeys: photoKeys })),

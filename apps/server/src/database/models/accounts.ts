@@ -17,6 +17,7 @@ export const Users = defineTable('users', {
   rut: column.text.nullable(),
   role: column.choice<Role>(),
   active: column.boolean.default(true),
+  digestSentOn: column.day.nullable(),
 });
 export type UserRow = InstanceType<typeof Users>;
 

@@ -1,4 +1,4 @@
-import type { AnswerFinding, AuditState, AuditType, ChecklistItem, Result } from '@treile/domain';
+import type { AnswerFinding, AuditState, AuditType, ChecklistItem, Frequency, Result } from '@treile/domain';
 import { column, defineTable, owned } from '../table';
 
 export const ChecklistTemplates = defineTable('checklist_templates', {
@@ -32,6 +32,8 @@ export const Audits = defineTable('audits', {
   version: column.integer.default(1),
   rootId: column.id,
   previousId: column.id.nullable(),
+  scheduleId: column.id.nullable(),
+  scheduledFor: column.day.nullable(),
   supersededAt: column.instant.nullable(),
   archivedAt: column.instant.nullable(),
 });
@@ -45,3 +47,17 @@ export const AuditAnswers = defineTable('audit_answers', {
   photoKeys: column.ids,
   finding: column.json<AnswerFinding>().nullable(),
 });
+
+export const InspectionSchedules = defineTable('inspection_schedules', {
+  ...owned,
+  companyId: column.id,
+  siteId: column.id,
+  templateId: column.id,
+  ownerId: column.id,
+  subject: column.text.default(''),
+  frequency: column.choice<Frequency>(),
+  startsOn: column.day,
+  dueOn: column.day,
+  archivedAt: column.instant.nullable(),
+});
+export type ScheduleRow = InstanceType<typeof InspectionSchedules>;

@@ -16,6 +16,11 @@ export const Findings = defineTable('findings', {
   dueDate: column.day,
   progress: column.choice<FindingProgress>().default('open'),
   closedAt: column.instant.nullable(),
+  closedBy: column.id.nullable(),
+  closingNote: column.text.default(''),
+  /** The last owner who knows that it is theirs. */
+  toldOwnerId: column.id.nullable(),
+  loggedOverdueOn: column.day.nullable(),
   photoKeys: column.ids.default(() => []),
   evidenceKeys: column.ids.default(() => []),
   withdrawnAt: column.instant.nullable(),

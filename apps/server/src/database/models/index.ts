@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './audits';
+export * from './comments';
 export * from './companies';
 export * from './files';
 export * from './findings';

@@ -1,3 +1,4 @@
+import type { Severity } from '@treile/domain';
 import type { StyleDictionary } from 'pdfmake/interfaces';
 
 export const ink = {
@@ -17,6 +18,8 @@ export const tones = {
   neutral: { color: ink.muted, fill: '#E8EDF0' },
 } as const;
 export type Tone = keyof typeof tones;
+
+export const severityTones: Record<Severity, Tone> = { low: 'yellow', medium: 'orange', high: 'red' };
 
 /** Sizes are in points. A Letter page is 612 by 792. */
 export const SIDE_MARGIN = 48;

@@ -16,3 +16,11 @@ export async function lookUpParties(scope: Scope, ids: string[]): Promise<PartyL
   const parties = new Map(rows.map(({ id, name, rut }) => [id, rut ? { name, rut } : { name }]));
   return (id) => parties.get(id);
 }
+
+export async function lookUpNames(scope: Scope, ids: (string | null)[]): Promise<(id: string | null) => string> {
+  const lookUp = await lookUpParties(
+    scope,
+    [...new Set(ids)].filter((id) => id !== null),
+  );
+  return (id) => lookUp(id ?? '')?.name ?? '';
+}

@@ -25,6 +25,7 @@ export function runWork<Result>(
       services,
       orgId,
       transaction,
+      actorId: byline.actorId,
       deviceAt,
       log: (entityType, entityId, action, data = {}) =>
         void entries.push({ entityType, entityId, action, data, ...byline }),

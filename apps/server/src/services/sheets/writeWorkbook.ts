@@ -1,0 +1,77 @@
+import writeExcelFile, { type Cell, type Feature } from 'write-excel-file/node';
+import * as markup from 'write-excel-file/utility';
+import { ink, tones } from '../pdf/theme';
+import type { SheetCell, SheetSpec } from './sheet';
+
+const body = { wrap: true, alignVertical: 'top', borderStyle: 'thin', borderColor: ink.border } as const;
+const header = {
+  ...body,
+  fontWeight: 'bold',
+  alignVertical: 'center',
+  backgroundColor: ink.primary,
+  textColor: '#FFFFFF',
+  height: 32,
+} as const;
+
+function toCell(value: SheetCell): Cell {
+  if (value === null || value === '') return { ...body };
+  if (typeof value === 'string') return { ...body, type: String, value };
+  if (typeof value === 'number') return { ...body, type: Number, value };
+  if ('day' in value) return { ...body, type: Date, value: new Date(value.day), format: 'dd-mm-yyyy' };
+  const { color, fill } = tones[value.tone];
+  return { ...body, type: String, value: value.text, fontWeight: 'bold', textColor: color, backgroundColor: fill };
+}
+
+/** Prints each sheet one page wide, with its header row on every page. */
+function fitToPrint(sheets: SheetSpec[]): {
+  files: { transform: Record<string, { transform: (xml: string) => string }> };
+} {
+  const fitWidth = (xml: string): string => {
+    const setup = markup.findElement(xml, 'pageSetup');
+    const fitted = setup
+      ? markup.replaceElement(xml, setup, '<pageSetup paperSize="1" orientation="landscape" fitToHeight="0"/>')
+      : xml;
+    return markup.insertElementMarkupAccordingToOrderOfSiblings(
+      fitted,
+      'xl/worksheets/sheet{id}.xml',
+      'worksheet',
+      '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>',
+    );
+  };
+  const titles = sheets
+    .map(
+      ({ name }, index) =>
+        `<definedName name="_xlnm.Print_Titles" localSheetId="${index}">'${name}'!$1:$1</definedName>`,
+    )
+    .join('');
+  const repeatHeaders = (xml: string): string => {
+    const names = markup.findElement(xml, 'definedNames');
+    if (names) return markup.appendMarkupInsideElement(xml, names, titles);
+    return markup.insertElementMarkupAccordingToOrderOfSiblings(
+      xml,
+      'xl/workbook.xml',
+      'workbook',
+      `<definedNames>${titles}</definedNames>`,
+    );
+  };
+  return {
+    files: {
+      transform: {
+        'xl/worksheets/sheet{id}.xml': { transform: fitWidth },
+        'xl/workbook.xml': { transform: repeatHeaders },
+      },
+    },
+  };
+}
+
+export function writeWorkbook(sheets: SheetSpec[]): Promise<Buffer> {
+  const laidOut = sheets.map(({ name, columns, rows }) => ({
+    sheet: name,
+    data: [Object.keys(columns).map((value): Cell => ({ ...header, value })), ...rows.map((row) => row.map(toCell))],
+    columns: Object.values(columns).map((width) => ({ width })),
+    stickyRowsCount: 1,
+    autoFilter: { from: { row: 1, column: 1 }, to: { row: rows.length + 1, column: Object.keys(columns).length } },
+    orientation: 'landscape' as const,
+  }));
+  return writeExcelFile(laidOut, { fontFamily: 'Calibri', fontSize: 10, features: [fitToPrint(sheets)] }).toBuffer();
+}
