@@ -12,6 +12,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: chromiumLaunchOptions,
+    // Installing it costs each test a second. The tests that reload with no network turn it on.
+    serviceWorkers: 'block',
     locale: 'es-CL',
     timezoneId: 'America/Santiago',
     actionTimeout: 20_000,

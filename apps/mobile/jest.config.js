@@ -9,6 +9,7 @@ function project(platform) {
   return {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.ts'],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test'] : [],
     modulePathIgnorePatterns: ['<rootDir>/dist'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transform: { '\\.[jt]sx?$': [transformer, { platform }], '\\.(mjs|html)$': [transformer, { platform }] },

@@ -199,6 +199,6 @@ test('the list keeps its filters across a reload, a draft can be deleted and a s
   await page.goBack();
   await expect(field(page, 'Estado')).toHaveValue('signed');
   await expect(text(page, 'Nada coincide con estos filtros.')).toBeVisible();
-  await field(page, 'Archivo').selectOption({ label: 'Archivadas' });
+  await field(page, 'Archivo').selectOption({ label: 'En el archivo' });
   await expect(row('Bodega norte')).toBeVisible();
 });

@@ -12,6 +12,7 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -26,6 +27,7 @@ import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Menu from 'lucide-react-native/icons/menu';
@@ -63,6 +65,7 @@ export const icons = {
   history: History,
   home: House,
   info: Info,
+  list: ListChecks,
   lock: Lock,
   menu: Menu,
   more: EllipsisVertical,
@@ -70,6 +73,7 @@ export const icons = {
   notApplicable: Minus,
   note: MessageSquareText,
   offline: CloudOff,
+  paste: ClipboardPaste,
   previous: ChevronLeft,
   problem: CircleAlert,
   retry: RefreshCw,

@@ -34,4 +34,13 @@ export const appModules: AppModule[] = [
     permission: 'audits.read',
     tab: true,
   },
+  {
+    route: 'findings',
+    href: '/findings',
+    label: 'Hallazgos',
+    icon: 'finding',
+    group: 'Terreno',
+    permission: 'findings.read',
+    tab: true,
+  },
 ];

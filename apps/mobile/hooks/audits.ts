@@ -9,6 +9,7 @@ import {
   type Audit,
   type AuditContent,
   type AuditEdit,
+  type AuditInput,
   type AuditSummary,
   type ChecklistTemplate,
   type Result,
@@ -17,7 +18,6 @@ import { randomUUID } from 'expo-crypto';
 import { now, today } from '@/services/clock';
 import { Failure } from '@/services/errors';
 import { enqueue, type WriteTarget } from '@/services/queue/enqueue';
-import { saveOnline } from '@/services/saveOnline';
 import { localRecord, recordIn, useRecords } from '@/stores/records';
 import { currentUserId } from '@/stores/session';
 import { partiesIn, useCompanyId } from './companies';
@@ -66,11 +66,21 @@ export function contentToSign(audit: Audit): AuditContent {
 
 export async function startAudit(
   companyId: string,
-  template: ChecklistTemplate,
-  { siteId, subject = '' }: AuditEdit & { siteId: string },
+  template: Pick<ChecklistTemplate, 'id' | 'type' | 'name' | 'items'>,
+  details: Omit<AuditInput, 'id' | 'companyId' | 'templateId'>,
 ): Promise<string> {
   const { id: templateId, type, name: title, items } = template;
-  const audit = { id: randomUUID(), companyId, siteId, templateId, type, title, subject, items, startedAt: now() };
+  const audit = {
+    subject: '',
+    startedAt: now(),
+    ...details,
+    id: randomUUID(),
+    companyId,
+    templateId,
+    type,
+    title,
+    items,
+  };
   await enqueue('audit.start', auditTarget(audit), audit);
   return audit.id;
 }
@@ -135,8 +145,4 @@ export async function startVersion(audit: Audit): Promise<string> {
 
 export function deleteDraft(audit: Audit): Promise<void> {
   return enqueue('audit.delete', auditTarget(audit), {});
-}
-
-export function archiveAudit(audit: Audit, archived: boolean): Promise<Audit> {
-  return saveOnline('audits', 'post', `/audits/${audit.id}/archive`, { archived });
 }

@@ -17,8 +17,8 @@ import { Unreachable } from '@/services/errors';
 import { releaseFiles, uploadHeldFile } from '@/services/files';
 import { asking, keepCollections } from '@/services/keptRecords';
 import { FIELD_PACK_KEY } from '@/services/queryClient';
-import { saveOnline, sendOnline } from '@/services/saveOnline';
-import { rememberUser } from '@/services/session';
+import { createOrEdit, sendOnline } from '@/services/saveOnline';
+import { noteSync, rememberUser } from '@/services/session';
 import { localRecord } from '@/stores/records';
 import { useSession } from '@/stores/session';
 import type { LoadedList } from './lists';
@@ -54,6 +54,7 @@ export function useFieldPack(): void {
       const asked = asking();
       if (companyId) await keepCollections(asked, await api.get('/field-pack', { companyId }), companyId);
       await rememberUser(await api.get<User>('/auth/me'));
+      noteSync();
       return asked.at;
     },
     staleTime: 30_000,
@@ -110,7 +111,7 @@ export function partiesIn(companyId: string): PartyLookup {
 
 export async function saveCompany(input: CompanyInput, id?: string): Promise<Company> {
   if (input.logoKey) await uploadHeldFile(input.logoKey);
-  const company = await saveOnline('companies', id ? 'patch' : 'post', id ? `/companies/${id}` : '/companies', input);
+  const company = await createOrEdit('companies', id, input);
   if (input.logoKey) await releaseFiles([input.logoKey]);
   return company;
 }

@@ -1,6 +1,7 @@
 import { getIn, setIn, useFormik } from 'formik';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { AnyObject, AnyObjectSchema, InferType } from 'yup';
+import { drafts } from '@/services/drafts';
 import { ApiError, messageOf } from '@/services/errors';
 import { toast } from '@/services/toast';
 
@@ -13,19 +14,24 @@ export interface FieldBinding<Value> {
 export interface Form<Values = AnyObject> {
   values: Values;
   field: <Name extends keyof Values & string>(name: Name) => FieldBinding<Values[Name]>;
-  set: (change: Partial<Values>) => void;
-  submit: () => void;
+  set: (change: Partial<Values> | ((values: Values) => Values)) => void;
+  submit: () => Promise<void>;
+  /** Goes back to the initial values and forgets the draft. */
+  discard: () => void;
+  draft?: string;
   submitting: boolean;
   dirty: boolean;
   /** A failure that belongs to no field. */
   error?: string;
 }
 
-export type FormStatus = Pick<Form, 'submit' | 'submitting' | 'dirty' | 'error'>;
+export type FormStatus = Pick<Form, 'submit' | 'discard' | 'submitting' | 'dirty' | 'error'>;
 
 interface FormOptions<Schema extends AnyObjectSchema, Values> {
   schema: Schema;
   initial: Values;
+  /** Keeps what is typed under this name until it is saved or discarded, so that a reload or a kill loses nothing. */
+  draft?: string;
   save: (input: InferType<Schema>) => Promise<unknown>;
 }
 
@@ -33,9 +39,11 @@ interface FormOptions<Schema extends AnyObjectSchema, Values> {
 export function useForm<Schema extends AnyObjectSchema, Values extends AnyObject>({
   schema,
   initial,
+  draft,
   save,
 }: FormOptions<Schema, Values>): Form<Values> {
   const saving = useRef(false);
+  const forgetDraft = (): void => void (draft && drafts.remove(draft));
   const formik = useFormik<Values>({
     initialValues: initial,
     validationSchema: schema,
@@ -43,6 +51,7 @@ export function useForm<Schema extends AnyObjectSchema, Values extends AnyObject
       setStatus(undefined);
       try {
         await save(schema.cast(values, { assert: false, stripUnknown: true }));
+        forgetDraft();
       } catch (error) {
         const refused = Object.entries((error instanceof ApiError && error.problem.fields) || {}).filter(
           ([name]) => name in values,
@@ -53,8 +62,17 @@ export function useForm<Schema extends AnyObjectSchema, Values extends AnyObject
       }
     },
   });
+  const { values, dirty, setValues, setStatus } = formik;
+  useEffect(() => {
+    if (draft)
+      void drafts.read<Values>(draft).then((kept) => kept && void setValues((blank) => ({ ...blank, ...kept })));
+  }, [draft, setValues]);
+  useEffect(() => {
+    if (draft && dirty) drafts.write(draft, values).catch((error) => setStatus(messageOf(error)));
+  }, [draft, dirty, values, setStatus]);
   return {
-    values: formik.values,
+    values,
+    draft,
     field(name) {
       const error: unknown = formik.submitCount > 0 ? getIn(formik.errors, name) : undefined;
       return {
@@ -63,15 +81,19 @@ export function useForm<Schema extends AnyObjectSchema, Values extends AnyObject
         error: typeof error === 'string' ? error : undefined,
       };
     },
-    set: (change) => void formik.setValues((values) => ({ ...values, ...change })),
-    submit() {
+    set: (change) => void setValues(typeof change === 'function' ? change : (current) => ({ ...current, ...change })),
+    discard() {
+      formik.resetForm();
+      forgetDraft();
+    },
+    async submit() {
       // A second tap can land before the button shows as busy.
       if (saving.current) return;
       saving.current = true;
-      void formik.submitForm().finally(() => (saving.current = false));
+      await formik.submitForm().finally(() => (saving.current = false));
     },
     submitting: formik.isSubmitting,
-    dirty: formik.dirty,
+    dirty,
     error: formik.status as string | undefined,
   };
 }

@@ -2,36 +2,59 @@ import { limits } from '@treile/domain';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { useSession } from '@/stores/session';
+import { drafts } from './drafts';
 import { Failure } from './errors';
 import { holdFile } from './files';
 import { toast } from './toast';
 
 export type PhotoSource = 'camera' | 'gallery';
 
+/** Where a photo belongs: an audit's answer, or a field of a form's draft. */
+export type PhotoPlace = { auditId: string; itemId: string } | { draft: string; field: string };
+
+interface OpenPick {
+  place: PhotoPlace;
+  screen: string;
+}
+
+const OPEN_PICK_DRAFT = 'open-pick';
+
 function failAsUnreadable(cause: unknown): never {
   throw new Failure('El archivo no es una imagen válida. Use una foto JPG, PNG o WebP.', { cause });
 }
 
-async function cameraAllowed(): Promise<boolean> {
-  if ((await ImagePicker.requestCameraPermissionsAsync()).granted) return true;
-  toast.info(
-    'Treile no tiene permiso para usar la cámara. Elija una foto de la galería o active el permiso en los ajustes del teléfono.',
-  );
-  return false;
-}
+const NO_CAMERA =
+  'Treile no tiene permiso para usar la cámara. Elija una foto de la galería o active el permiso en los ajustes del teléfono.';
 
 /** Temporary addresses of what the user took or chose. With no camera permission the gallery opens instead. */
-export async function pickImages(source: PhotoSource, most: number): Promise<string[]> {
+export async function pickImages(source: PhotoSource, most: number, place?: PhotoPlace): Promise<string[]> {
+  if (Platform.OS === 'android')
+    await drafts.write(OPEN_PICK_DRAFT, place && { place, screen: useSession.getState().returnTo });
   // A browser asks for permission itself, and opens its picker only straight after the tap.
-  const useCamera = source === 'camera' && (Platform.OS === 'web' || (await cameraAllowed()));
-  const picking = useCamera
-    ? ImagePicker.launchCameraAsync({ mediaTypes: 'images' })
-    : ImagePicker.launchImageLibraryAsync({
-        mediaTypes: 'images',
-        allowsMultipleSelection: most > 1,
-        selectionLimit: most,
-      });
-  return (await picking.catch(failAsUnreadable)).assets?.map((asset) => asset.uri) ?? [];
+  const denied =
+    source === 'camera' && Platform.OS !== 'web' && !(await ImagePicker.requestCameraPermissionsAsync()).granted;
+  if (denied) toast.info(NO_CAMERA);
+  const picking =
+    source === 'camera' && !denied
+      ? ImagePicker.launchCameraAsync({ mediaTypes: 'images' })
+      : ImagePicker.launchImageLibraryAsync({
+          mediaTypes: 'images',
+          allowsMultipleSelection: most > 1,
+          selectionLimit: most,
+        });
+  const { assets } = await picking.catch(failAsUnreadable);
+  // The gallery covered the message as it opened.
+  if (denied) toast.info(NO_CAMERA);
+  return assets?.map((asset) => asset.uri) ?? [];
+}
+
+/** What the picker returned after Android had closed the app behind it, if that happened. */
+export async function takeInterruptedPick(): Promise<(OpenPick & { uris: string[] }) | undefined> {
+  const pick = Platform.OS === 'android' ? await drafts.read<OpenPick>(OPEN_PICK_DRAFT) : null;
+  const result = pick && (await ImagePicker.getPendingResultAsync());
+  const assets = result && 'assets' in result ? result.assets : null;
+  return pick && assets ? { ...pick, uris: assets.map(({ uri }) => uri) } : undefined;
 }
 
 async function shrink(uri: string, format: SaveFormat): Promise<string> {

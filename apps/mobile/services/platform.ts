@@ -46,3 +46,6 @@ export interface Sharing {
 }
 
 export type Confirm = (question: Question) => Promise<boolean>;
+
+/** Keeps the app able to open with no network, and tells of a new release. Returns what stops it. */
+export type KeepInstalled = (onNewRelease: (open: () => void) => void) => () => void;

@@ -40,3 +40,21 @@ export function saveOnline<C extends Collection>(
     keepWritten(userId, { [collection]: { [record.id]: 'deleted' in record ? null : record } }),
   );
 }
+
+export function createOrEdit<C extends Collection>(
+  collection: C,
+  id: string | undefined,
+  data: object,
+): Promise<RecordTypes[C]> {
+  return id
+    ? saveOnline(collection, 'patch', `/${collection}/${id}`, data)
+    : saveOnline(collection, 'post', `/${collection}`, data);
+}
+
+export function archiveOnline<C extends Collection>(
+  collection: C,
+  id: string,
+  archived: boolean,
+): Promise<RecordTypes[C]> {
+  return saveOnline(collection, 'post', `/${collection}/${id}/archive`, { archived });
+}

@@ -1,6 +1,6 @@
 import type { SignIn, User } from '@treile/domain';
 import { useSession } from '@/stores/session';
-import { restoreClock } from './clock';
+import { now, restoreClock } from './clock';
 import { drafts } from './drafts';
 import { failAsStorageFull } from './errors';
 import { closeRecords, loadRecords } from './keptRecords';
@@ -10,7 +10,7 @@ import { secrets } from './secrets';
 
 const SIGN_IN_KEY = 'treile.sign-in';
 
-type Choice = 'companyId' | 'siteId';
+type Memory = 'companyId' | 'siteId' | 'syncedAt';
 
 /** Puts away everything of the last user before anything of the next is shown. */
 async function switchTo(signIn: SignIn | null, expiredEmail: string | null = null): Promise<void> {
@@ -22,8 +22,13 @@ async function switchTo(signIn: SignIn | null, expiredEmail: string | null = nul
   await openQueue(signIn?.user.id ?? null);
   if (!signIn) return;
   await loadRecords(signIn.user.id);
-  const recall = (choice: Choice): Promise<string | null> => drafts.read(choice, signIn.user.id);
-  useSession.setState({ signIn, companyId: await recall('companyId'), siteId: await recall('siteId') });
+  const recall = (name: Memory): Promise<string | null> => drafts.read(name, signIn.user.id);
+  useSession.setState({
+    signIn,
+    companyId: await recall('companyId'),
+    siteId: await recall('siteId'),
+    syncedAt: await recall('syncedAt'),
+  });
 }
 
 /** Needs no network. */
@@ -53,10 +58,11 @@ export async function forgetSignIn({ expired }: { expired: boolean }): Promise<v
   await Promise.all([switchTo(null, expired ? email : null), secrets.remove(SIGN_IN_KEY)]);
 }
 
-function remember(choice: Choice, id: string): void {
-  useSession.setState({ [choice]: id });
-  drafts.write(choice, id).catch(() => undefined);
+function remember(name: Memory, value: string): void {
+  useSession.setState({ [name]: value });
+  drafts.write(name, value).catch(() => undefined);
 }
 
 export const chooseCompany = (id: string): void => remember('companyId', id);
 export const rememberSite = (id: string): void => remember('siteId', id);
+export const noteSync = (): void => remember('syncedAt', now());

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { useConnection } from '@/stores/connection';
 import { currentUserId, useSession } from '@/stores/session';
 import { api } from './api';
+import { Failure } from './errors';
 import { loadRecords } from './keptRecords';
 import type { TabNews } from './platform';
 import { queryClient } from './queryClient';
@@ -22,6 +23,14 @@ function probe(): void {
 async function catchUp(): Promise<void> {
   await sendNow();
   await queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+}
+
+/** The user's own button: sends, and downloads the field pack again. Rejects if the server is out of reach. */
+export async function syncNow(): Promise<void> {
+  await sendNow();
+  await queryClient.refetchQueries({ type: 'active' });
+  if (!useConnection.getState().online)
+    throw new Failure('Sigue sin conexión. Su trabajo está guardado y se enviará solo.');
 }
 
 function resume(): void {

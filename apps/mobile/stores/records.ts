@@ -1,4 +1,13 @@
-import type { Audit, ChecklistTemplate, Company, Dashboard, Finding, Instant, Person } from '@treile/domain';
+import type {
+  Audit,
+  ChecklistTemplate,
+  Company,
+  Dashboard,
+  Finding,
+  InspectionSchedule,
+  Instant,
+  Person,
+} from '@treile/domain';
 import { create } from 'zustand';
 
 /** The records that a device keeps, by their path in the API. */
@@ -8,6 +17,7 @@ export interface RecordTypes {
   companies: Company;
   dashboard: Dashboard & { id: string; readAt: Instant };
   findings: Finding;
+  'inspection-schedules': InspectionSchedule;
   users: Person;
 }
 

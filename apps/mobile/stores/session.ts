@@ -1,4 +1,4 @@
-import type { SignIn } from '@treile/domain';
+import type { Instant, SignIn } from '@treile/domain';
 import { create } from 'zustand';
 
 interface SessionState {
@@ -8,9 +8,11 @@ interface SessionState {
   companyId: string | null;
   /** The site that the user last picked in a form. */
   siteId: string | null;
+  /** When the server last took a write or sent the field pack. */
+  syncedAt: Instant | null;
   /** Set when the server, not the user, ended the sign-in. */
   expiredEmail: string | null;
-  /** The screen that signing in leads to. */
+  /** The screen in use, to come back to after signing in or after Android closes the app. */
   returnTo: string;
 }
 
@@ -19,6 +21,7 @@ export const useSession = create<SessionState>(() => ({
   signIn: null,
   companyId: null,
   siteId: null,
+  syncedAt: null,
   expiredEmail: null,
   returnTo: '/',
 }));

@@ -177,3 +177,20 @@ test('a report can still be shared after an abandoned share and after the system
   await press('Compartir');
   await waitFor(() => expect(phone.shareSheet.files.length).toBe(2));
 });
+
+if (process.env.EXPO_OS === 'android') {
+  test('a photo taken after Android closed the app behind the camera lands on its answer, once', async () => {
+    const { account, url, phone } = await openDraft();
+    await answer(2, fails);
+    await press('Tomar foto', await item(2));
+    await until('the camera', () => phone.camera.showing);
+    phone.kill();
+    await phone.camera.choose(await smallPhoto());
+    phone.launch();
+    await (await item(2)).findByLabelText('Ver foto 1');
+    await until('the photo on the server', async () => (await photoSizes(account, url)).length > 0);
+    expect((await account.get(url)).answers).toMatchObject([
+      { itemId: 'item-2', result: 'fails', photoKeys: [expect.any(String)] },
+    ]);
+  });
+}

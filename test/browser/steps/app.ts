@@ -79,3 +79,8 @@ export function queuedWrites(page: Page) {
 export async function waitUntilSent(page: Page) {
   await expect.poll(() => queuedWrites(page)).toBe(0);
 }
+
+/** A module's second action: a button on a desktop, and in the menu on a phone. */
+export function pressAction(page: Page, name: string) {
+  return isPhone(page) ? chooseFromMenu(page, name) : button(page, name).click();
+}

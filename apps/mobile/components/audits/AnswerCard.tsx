@@ -65,7 +65,11 @@ export const AnswerCard = memo(function AnswerCard({ auditId, item, number }: An
             onFocus={() => setOpened(true)}
             onSave={(text) => changeAnswer(auditId, item.id, () => ({ note: text }))}
           />
-          <PhotoStrip photoKeys={photoKeys} onChange={(change) => changePhotos(auditId, item.id, change)} />
+          <PhotoStrip
+            photoKeys={photoKeys}
+            place={{ auditId, itemId: item.id }}
+            onChange={(change) => changePhotos(auditId, item.id, change)}
+          />
         </>
       )}
       {finding && (

@@ -19,7 +19,7 @@ interface AuditResultProps {
 export function AuditResult({ audit }: AuditResultProps): ReactElement {
   const nameOf = useNames();
   return (
-    <Card style={styles.card}>
+    <Card roomy>
       <Row wrap>
         <AuditBadges audit={audit} />
       </Row>
@@ -57,6 +57,5 @@ export function AuditResult({ audit }: AuditResultProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 12 },
   figures: { alignItems: 'flex-end', justifyContent: 'space-between' },
 });

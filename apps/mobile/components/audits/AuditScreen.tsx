@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/shell/Screen';
-import { Waiting } from '@/components/ui/Waiting';
+import { WaitingScreen } from '@/components/shell/WaitingScreen';
 import { useCan } from '@/hooks/account';
 import { useAudit } from '@/hooks/audits';
 import { AuditEditor } from './AuditEditor';
@@ -11,13 +10,7 @@ export function AuditScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: audit, ...loading } = useAudit(id);
   const mayEdit = useCan('audits.edit');
-  if (!audit) {
-    return (
-      <Screen title="Auditoría" parent="/audits">
-        <Waiting {...loading} />
-      </Screen>
-    );
-  }
+  if (!audit) return <WaitingScreen title="Auditoría" parent="/audits" {...loading} />;
   return mayEdit && audit.state !== 'signed' ? (
     <AuditEditor key={id} audit={audit} />
   ) : (

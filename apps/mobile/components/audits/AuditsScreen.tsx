@@ -1,13 +1,15 @@
 import { auditStateLabels, auditTypeLabels, chileDay, formatDay, type AuditSummary } from '@treile/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { DueInspections } from '@/components/schedules/DueInspections';
 import { Screen } from '@/components/shell/Screen';
-import { FilterBar, type Filter } from '@/components/ui/FilterBar';
+import { archivedFilter, FilterBar, type Filter } from '@/components/ui/FilterBar';
 import { optionsOf } from '@/components/ui/options';
 import { RecordList } from '@/components/ui/RecordList';
 import type { TableColumn } from '@/components/ui/TableRow';
 import { TwoLines } from '@/components/ui/TwoLines';
 import { useCan } from '@/hooks/account';
+import { useDesktop } from '@/hooks/appearance';
 import { useAudits } from '@/hooks/audits';
 import { useNames } from '@/hooks/companies';
 import { isBlank, useUrlFilters } from '@/hooks/lists';
@@ -19,12 +21,13 @@ import { complianceText, progressText } from './wording';
 const auditFilters: Filter[] = [
   { name: 'type', label: 'Tipo', all: 'Todos los tipos', options: optionsOf(auditTypeLabels) },
   { name: 'state', label: 'Estado', all: 'Todos los estados', options: optionsOf(auditStateLabels) },
-  { name: 'archived', label: 'Archivo', all: 'Sin archivar', options: [{ value: 'true', label: 'Archivadas' }] },
+  archivedFilter,
 ];
 
 export function AuditsScreen(): ReactElement {
   const [filters] = useUrlFilters();
   const audits = useAudits(filters);
+  const desktop = useDesktop();
   const nameOf = useNames();
   const [starting, setStarting] = useState(false);
   const start = useCan('audits.edit') && {
@@ -47,7 +50,18 @@ export function AuditsScreen(): ReactElement {
     { title: 'Estado', flex: 2, sort: 'state', cell: (audit) => <AuditBadges audit={audit} /> },
   ];
   return (
-    <Screen title="Auditorías" primary={!isBlank(audits, filters) && start}>
+    <Screen
+      title="Auditorías"
+      primary={!isBlank(audits, filters) && start}
+      actions={[
+        { label: 'Listas', icon: 'list', onPress: () => router.push('/checklist-templates') },
+        { label: 'Programación', icon: 'calendar', onPress: () => router.push('/inspection-schedules') },
+      ]}
+    >
+      <DueInspections
+        most={desktop ? 2 : 1}
+        style={desktop ? { paddingHorizontal: 24, paddingBottom: 16 } : { paddingHorizontal: 16, paddingTop: 8 }}
+      />
       <FilterBar searchLabel="Buscar auditoría" filters={auditFilters} />
       <RecordList
         list={audits}

@@ -1,8 +1,8 @@
-import { formatDayAndMonth, severityLabels, type Assignment } from '@treile/domain';
+import { formatDayAndMonth, type Assignment } from '@treile/domain';
 import type { ReactElement } from 'react';
+import { SeverityBadge } from '@/components/findings/SeverityBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
-import { severityTones } from '@/constants/Tones';
 import { useNames } from '@/hooks/companies';
 
 interface FindingBadgesProps {
@@ -12,7 +12,7 @@ interface FindingBadgesProps {
 export function FindingBadges({ finding: { severity, ownerId, dueDate } }: FindingBadgesProps): ReactElement {
   return (
     <Row wrap gap={4} style={{ flexShrink: 1 }}>
-      <Badge label={`Gravedad ${severityLabels[severity].toLowerCase()}`} tone={severityTones[severity]} />
+      <SeverityBadge severity={severity} />
       <Badge label={useNames()(ownerId)} />
       <Badge label={`Vence ${formatDayAndMonth(dueDate)}`} />
     </Row>

@@ -9,9 +9,10 @@ import { Column } from '@/components/ui/Column';
 import { Notice } from '@/components/ui/Notice';
 import { useCan } from '@/hooks/account';
 import { useDesktop } from '@/hooks/appearance';
-import { archiveAudit, startVersion } from '@/hooks/audits';
+import { startVersion } from '@/hooks/audits';
 import { useNames } from '@/hooks/companies';
 import { confirm } from '@/services/confirm';
+import { archiveOnline } from '@/services/saveOnline';
 import { toast } from '@/services/toast';
 import { AuditColumns } from './AuditColumns';
 import { AuditResult } from './AuditResult';
@@ -42,7 +43,7 @@ export function LockedAudit({ audit }: LockedAuditProps): ReactElement {
     if (await confirm({ title: 'Esta auditoría está firmada', message, accept: goOn.label })) await goOn.onPress();
   };
   const toggleArchived = async (): Promise<void> => {
-    await archiveAudit(audit, !archived);
+    await archiveOnline('audits', audit.id, !archived);
     toast.success(
       archived ? 'La auditoría volvió a la lista.' : 'Auditoría archivada. La encontrará con el filtro Archivo.',
     );

@@ -7,9 +7,9 @@ import { namedOptions, optionsOf } from '@/components/ui/options';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
 import { startAudit } from '@/hooks/audits';
-import { byName, useCompanyId, useUsualSiteId } from '@/hooks/companies';
+import { useTemplates } from '@/hooks/checklists';
+import { useCompanyId, useUsualSiteId } from '@/hooks/companies';
 import { useForm } from '@/hooks/form';
-import { useLocalRecords } from '@/hooks/records';
 import { Failure } from '@/services/errors';
 import { subjectLabel } from './wording';
 
@@ -21,9 +21,7 @@ const schema = auditFormSchema.omit(['templateId']);
 
 export function NewAuditDialog({ onClose }: NewAuditDialogProps): ReactElement {
   const companyId = useCompanyId();
-  const templates = useLocalRecords('checklist-templates')
-    .filter(({ archivedAt }) => !archivedAt)
-    .sort(byName);
+  const templates = useTemplates();
   const form = useForm({
     schema,
     initial: { type: 'general' as AuditType, templateId: '', siteId: useUsualSiteId(), subject: '' },
@@ -31,7 +29,7 @@ export function NewAuditDialog({ onClose }: NewAuditDialogProps): ReactElement {
       if (!template)
         throw new Failure(
           templates.length > 0
-            ? 'Aún no hay listas de este tipo. Elija otro.'
+            ? 'Aún no hay listas de este tipo. Cree una en Auditorías › Listas, o elija otro tipo.'
             : 'Las listas aún no se descargan. Conéctese un momento.',
         );
       const id = await startAudit(companyId, template, input);

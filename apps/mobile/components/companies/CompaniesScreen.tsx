@@ -41,7 +41,7 @@ export function CompaniesScreen(): ReactElement {
       parent={currentId ? '/' : undefined}
       primary={items.length > 0 && add}
     >
-      <Page>
+      <Page narrow>
         {items.length >= SEARCHABLE_FROM && (
           <SearchBox label="Buscar por nombre o RUT" value={query} onChange={setQuery} />
         )}

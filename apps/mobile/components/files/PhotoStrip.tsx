@@ -9,18 +9,20 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/Layout';
 import { useColors } from '@/hooks/appearance';
 import { Failure } from '@/services/errors';
-import { holdImage, pickImages, type PhotoSource } from '@/services/photos';
+import { holdImage, pickImages, type PhotoPlace, type PhotoSource } from '@/services/photos';
 import { toast } from '@/services/toast';
 import { FileImage } from './FileImage';
 import { PhotoViewer } from './PhotoViewer';
 
 interface PhotoStripProps {
   photoKeys: string[];
+  large?: boolean;
+  place?: PhotoPlace;
   /** Without it the photos can only be viewed. It gets a change to apply to the keys as they then stand. */
   onChange?: (change: (photoKeys: string[]) => string[]) => unknown;
 }
 
-export function PhotoStrip({ photoKeys, onChange }: PhotoStripProps): ReactElement | null {
+export function PhotoStrip({ photoKeys, large, place, onChange }: PhotoStripProps): ReactElement | null {
   const [viewed, setViewed] = useState<number>();
   const [storing, setStoring] = useState(false);
   const tile = [styles.tile, { backgroundColor: useColors().tones.info.soft }];
@@ -29,7 +31,7 @@ export function PhotoStrip({ photoKeys, onChange }: PhotoStripProps): ReactEleme
   const add = async (source: PhotoSource): Promise<void> => {
     const room = limits.photosPerRecord - photoKeys.length;
     if (room <= 0) throw new Failure(TOO_MANY_PHOTOS);
-    const picked = await pickImages(source, room);
+    const picked = await pickImages(source, room, place);
     setStoring(true);
     // One by one, so that a bad file or a kill costs none of the photos before it.
     for (const uri of picked.slice(0, room)) {
@@ -45,7 +47,7 @@ export function PhotoStrip({ photoKeys, onChange }: PhotoStripProps): ReactEleme
     <Row wrap>
       {photoKeys.map((photoKey, index) => (
         <Touchable key={photoKey} aria-label={`Ver foto ${index + 1}`} onPress={() => setViewed(index)}>
-          <FileImage fileKey={photoKey} label={`Foto ${index + 1}`} style={styles.tile} />
+          <FileImage fileKey={photoKey} label={`Foto ${index + 1}`} style={[styles.tile, large && styles.large]} />
         </Touchable>
       ))}
       {storing && <ActivityIndicator aria-label="Guardando la foto" style={styles.tile} />}
@@ -84,4 +86,5 @@ export function PhotoStrip({ photoKeys, onChange }: PhotoStripProps): ReactEleme
 
 const styles = StyleSheet.create({
   tile: { width: 56, height: 56, borderRadius: RADIUS },
+  large: { width: 160, height: 120 },
 });

@@ -2,6 +2,7 @@ import { counted, formatInstant, formatNumber, formatPercent } from '@treile/dom
 import { useState, type ReactElement } from 'react';
 import { NewAuditDialog } from '@/components/audits/NewAuditDialog';
 import { SiteDialog } from '@/components/companies/SiteDialog';
+import { DueInspections } from '@/components/schedules/DueInspections';
 import { Screen } from '@/components/shell/Screen';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
@@ -47,6 +48,7 @@ export function HomeScreen(): ReactElement {
               value={formatNumber(figures.openActions)}
               detail={counted(figures.overdueActions, 'vencida')}
               alarming={figures.overdueActions > 0}
+              onPress={() => openModule('/findings?state=pending')}
             />
           </Row>
         ) : (
@@ -55,6 +57,7 @@ export function HomeScreen(): ReactElement {
         {figures && loading.error && (
           <AppText variant="small" muted>{`Cifras del ${formatInstant(figures.readAt)}.`}</AppText>
         )}
+        <DueInspections most={5} />
         <RecentAudits />
       </Page>
       {dialog === 'audit' && <NewAuditDialog onClose={close} />}

@@ -1,4 +1,5 @@
 import { roleLabels } from '@treile/domain';
+import { router, type Href } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, Modal, Platform, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -32,6 +33,10 @@ export function AccountDrawer({ onClose }: AccountDrawerProps): ReactElement {
     () => Animated.timing(translateX, { toValue: 0, duration: 180, useNativeDriver: Platform.OS !== 'web' }).start(),
     [translateX],
   );
+  const open = (href: Href): void => {
+    onClose();
+    router.navigate(href);
+  };
   const look = {
     backgroundColor: useColors().surface,
     paddingTop: top,
@@ -57,6 +62,7 @@ export function AccountDrawer({ onClose }: AccountDrawerProps): ReactElement {
         <ModuleMenu modules={modules} onChoose={onClose} />
         <Divider />
         <View style={styles.foot}>
+          <MenuEntry icon="synced" label="Sincronización" onPress={() => open('/sync')} />
           <MenuEntry
             role="button"
             icon="signOut"

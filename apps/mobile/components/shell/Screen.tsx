@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Href } from 'expo-router';
 import Head from 'expo-router/head';
 import type { ReactElement, ReactNode } from 'react';
@@ -33,11 +34,17 @@ export function Screen({ children, ...heading }: ScreenProps): ReactElement {
   const desktop = useDesktop();
   const { background, surface, border } = useColors();
   const { bottom, left, right } = useSafeAreaInsets();
+  // In a browser the tabs behind stay in the page, where the keyboard would reach them.
+  const behind = !useIsFocused() && Platform.OS === 'web';
   return (
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
-      style={[styles.fill, { backgroundColor: background, paddingLeft: left, paddingRight: right }]}
+      style={[
+        styles.fill,
+        behind && styles.hidden,
+        { backgroundColor: background, paddingLeft: left, paddingRight: right },
+      ]}
     >
       {Platform.OS === 'web' && (
         <Head>
@@ -58,6 +65,7 @@ export function Screen({ children, ...heading }: ScreenProps): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   floating: {
     position: 'absolute',
     right: 16,

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { UserContext } from '@/contexts/UserContext';
 import { useDesktop } from '@/hooks/appearance';
 import { useCompanyId, useFieldPack } from '@/hooks/companies';
+import { useInterruptedPhoto } from '@/hooks/interruptedPhoto';
 import { useSession } from '@/stores/session';
+import { NewReleaseNotice } from './NewReleaseNotice';
 import { SideMenu } from './SideMenu';
 import { TopBar } from './TopBar';
 
@@ -15,12 +17,14 @@ function Workspace(): ReactElement {
   const desktop = useDesktop();
   const hasCompany = useCompanyId() !== '';
   useFieldPack();
+  useInterruptedPhoto();
   return (
     <View style={styles.workspace}>
       {desktop && hasCompany && <SideMenu />}
       <View style={styles.main}>
         {desktop && <TopBar />}
         <Stack screenOptions={{ headerShown: false }} />
+        <NewReleaseNotice />
       </View>
       <Suspense>
         <ToastHost />

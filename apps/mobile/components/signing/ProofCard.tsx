@@ -47,7 +47,7 @@ export function ProofCard({ proof, title, version = 1 }: ProofCardProps): ReactE
     onPress: () => Linking.openURL(`${serverUrl}/verify/${proof.code}`),
   };
   return (
-    <Card style={styles.card}>
+    <Card roomy>
       <Row gap={12}>
         {file ? <Icon name="seal" size={28} tone="success" /> : <ActivityIndicator aria-label="Sellando" />}
         <TwoLines title={file ? 'PDF sellado' : 'Sellando el PDF…'} detail={`Folio ${proof.folio}`} />
@@ -79,6 +79,5 @@ export function ProofCard({ proof, title, version = 1 }: ProofCardProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 12 },
   signature: { width: 88, height: 48, borderRadius: 4, backgroundColor: signatureColors.paper },
 });

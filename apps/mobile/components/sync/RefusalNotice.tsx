@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useRefusedWrite } from '@/hooks/sync';
@@ -11,6 +12,7 @@ export function RefusalNotice({ recordId }: RefusalNoticeProps): ReactElement {
   return (
     <Notice
       tone="danger"
+      actions={[{ label: 'Resolver', onPress: () => router.navigate('/sync') }]}
       text={reason && `El servidor rechazó un cambio, que sigue guardado en este equipo. ${reason}`}
     />
   );

@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
+import { Touchable } from '@/components/ui/Touchable';
+import { TOUCH } from '@/constants/Layout';
 import { useDesktop } from '@/hooks/appearance';
 import { useSyncStatus } from '@/hooks/sync';
 
@@ -12,15 +14,15 @@ export function SyncIndicator(): ReactElement | null {
   const desktop = useDesktop();
   if (needsBanner || (!desktop && pending === 0)) return null;
   return (
-    <Row role="status" aria-label={text} gap={4} style={styles.indicator}>
+    <Touchable role="link" aria-label={text} onPress={() => router.navigate('/sync')} style={styles.indicator}>
       <Icon name={icon} size={18} tone={tone} />
       <AppText variant="small" tone={tone}>
         {desktop ? text : pending}
       </AppText>
-    </Row>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: { paddingHorizontal: 8 },
+  indicator: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: TOUCH, paddingHorizontal: 8 },
 });

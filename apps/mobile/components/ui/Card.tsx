@@ -6,15 +6,18 @@ import { Touchable } from './Touchable';
 
 interface CardProps extends ViewProps {
   onPress?: () => void;
+  /** More space between its parts. */
+  roomy?: boolean;
   children: ReactNode;
 }
 
-export function Card({ onPress, style, ...props }: CardProps): ReactElement {
+export function Card({ onPress, roomy, style, ...props }: CardProps): ReactElement {
   const { surface, border } = useColors();
-  const look = [styles.card, { backgroundColor: surface, borderColor: border }, style];
+  const look = [styles.card, roomy && styles.roomy, { backgroundColor: surface, borderColor: border }, style];
   return onPress ? <Touchable {...props} onPress={onPress} style={look} /> : <View {...props} style={look} />;
 }
 
 const styles = StyleSheet.create({
   card: { gap: 8, padding: 16, borderWidth: 1, borderRadius: RADIUS },
+  roomy: { gap: 12 },
 });

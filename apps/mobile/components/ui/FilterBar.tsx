@@ -17,6 +17,13 @@ export interface Filter {
   options: Option[];
 }
 
+export const archivedFilter: Filter = {
+  name: 'archived',
+  label: 'Archivo',
+  all: 'Sin archivar',
+  options: [{ value: 'true', label: 'En el archivo' }],
+};
+
 interface FilterBarProps {
   searchLabel?: string;
   filters?: Filter[];

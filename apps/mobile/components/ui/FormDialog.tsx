@@ -29,7 +29,11 @@ export function FormDialog({
   ...dialog
 }: FormDialogProps): ReactElement {
   const desktop = useDesktop();
-  const close = (): void => void (form.dirty ? confirm(discardQuestion).then((sure) => sure && onClose()) : onClose());
+  const close = async (): Promise<void> => {
+    if (form.dirty && !(await confirm(discardQuestion))) return;
+    form.discard();
+    onClose();
+  };
   const footer = (
     <Column grow>
       <Notice tone="danger" text={form.error} />

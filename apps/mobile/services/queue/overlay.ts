@@ -15,6 +15,10 @@ export function layOver(kept: Records, earlier: Changes, write: QueuedWrite): Ch
     {
       get: (collection, id) => recordIn({ kept, overlay }, collection, id) ?? undefined,
       put: (collection, record) => set(collection, record.id, record),
+      change(collection, id, change) {
+        const record = recordIn({ kept, overlay }, collection, id);
+        if (record) set(collection, id, { ...record, ...change(record) });
+      },
       remove: (collection, id) => set(collection, id, null),
     },
     write,

@@ -1,6 +1,7 @@
 import { useQueue, type QueuedWrite } from '@/stores/queue';
 import { currentUserId } from '@/stores/session';
 import { refreshReads } from '../queryClient';
+import { noteSync } from '../session';
 import { tabs } from '../tabs';
 import { attempt } from './attempt';
 import { markWrite, reloadQueue, withQueue } from './storage';
@@ -50,7 +51,9 @@ async function drain(): Promise<void> {
     useQueue.setState({ failures });
     if (!inFlight?.signal.aborted) schedule(Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1)));
   }
-  if (settled > 0) void refreshReads();
+  if (settled === 0 || !currentUserId()) return;
+  noteSync();
+  void refreshReads();
 }
 
 /** Sends what can be sent, one tab at a time. Resolves when the queue is through or has to wait. */

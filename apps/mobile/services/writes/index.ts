@@ -1,10 +1,12 @@
 import type { QueuedWrite } from '@/stores/queue';
 import { auditWrites } from './audits';
+import { findingWrites } from './findings';
 import type { WriteKind } from './kind';
 
 /** These names are stored on devices: never rename or remove one. */
 export const writeKinds = {
   ...auditWrites,
+  ...findingWrites,
 };
 
 export type WriteName = keyof typeof writeKinds;

@@ -6,6 +6,12 @@ import type { Method } from '../saveOnline';
 export interface RecordView {
   get: <C extends Collection>(collection: C, id: string) => RecordTypes[C] | undefined;
   put: <C extends Collection>(collection: C, record: RecordTypes[C]) => void;
+  /** Does nothing if the device does not have the record. */
+  change: <C extends Collection>(
+    collection: C,
+    id: string,
+    change: (record: RecordTypes[C]) => Partial<RecordTypes[C]>,
+  ) => void;
   remove: (collection: Collection, id: string) => void;
 }
 
@@ -19,6 +25,12 @@ export interface WriteKind<Body = unknown> {
   schema?: { validateSync(body: unknown, options: { stripUnknown: boolean }): Body };
   /** In plain words, for the list of unsent work. */
   describe(body: Body): string;
+  /** What the user typed, shown beside a refusal so that it can be copied. */
+  quote?(body: Body): string | undefined;
+  /** It makes its record, so later writes to that record are discarded with it. */
+  creates?: boolean;
+  /** It holds a signature, which correcting an earlier write would void. */
+  signs?: boolean;
   /** Shows the write's effect. It may meet records that already have it, and must then change nothing. */
   apply(view: RecordView, write: QueuedWrite<Body>): void;
   fileKeys?(body: Body): string[];

@@ -29,6 +29,8 @@ export class Network {
   readonly requests: string[] = [];
   /** Runs once the server has acted, before the app hears of it. Throw to lose the reply, or kill the app here. */
   beforeReply?: (request: string) => unknown;
+  /** Answers in the server's place, like a Wi-Fi login page or a failing proxy. */
+  intercept?: (request: string) => Response | undefined;
   private link = new AbortController();
   private readonly listeners = new Set<(state: Expo.NetworkState) => void>();
 
@@ -67,14 +69,16 @@ export class Network {
       config.headers.delete('Content-Type');
     }
     const ends = [this.link.signal, config.signal, config.timeout && AbortSignal.timeout(config.timeout)];
-    const response = await fetch(axios.getUri(config), {
-      method,
-      headers: config.headers.toJSON(true) as Record<string, string>,
-      body: config.data,
-      signal: AbortSignal.any(ends.filter(Boolean) as AbortSignal[]),
-    });
-    const data = await (config.responseType === 'arraybuffer' ? response.arrayBuffer() : response.text());
     const request = `${method} ${config.url}`;
+    const response =
+      this.intercept?.(request) ??
+      (await fetch(axios.getUri(config), {
+        method,
+        headers: config.headers.toJSON(true) as Record<string, string>,
+        body: config.data,
+        signal: AbortSignal.any(ends.filter(Boolean) as AbortSignal[]),
+      }));
+    const data = await (config.responseType === 'arraybuffer' ? response.arrayBuffer() : response.text());
     this.requests.push(request);
     await this.beforeReply?.(request);
     const { status, statusText, headers } = response;

@@ -48,8 +48,8 @@ export class Phone {
     }
   }
 
-  /** Starts the real routes from freshly loaded modules, ending any run before it: nothing in memory carries over. */
-  launch(url = '/') {
+  /** Starts a run from freshly loaded modules, ending any run before it: nothing in memory carries over. */
+  boot() {
     Phone.inUse.forEach((phone) => phone.kill());
     const app = (this.app = new AppProcess());
     jest.resetModules();
@@ -58,7 +58,11 @@ export class Phone {
     Object.assign(globalThis, { FormData: PhoneFormData });
     this.system.attach(app, jest.requireActual('react-native'));
     jest.requireActual<{ http: AxiosInstance }>('@/services/api').http.defaults.adapter = this.network.adapter(app);
+  }
 
+  /** Boots, and renders the real routes. */
+  launch(url = '/') {
+    this.boot();
     // Not `renderRouter`, whose fake timers would run the app's timeouts out while the server is still answering.
     const { getMockContext } = jest.requireActual('expo-router/testing-library');
     const { ExpoRoot } = jest.requireActual('expo-router');

@@ -1,0 +1,98 @@
+import { findingStateLabels, formatDay, severityLabels, type Finding } from '@treile/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { NewAuditDialog } from '@/components/audits/NewAuditDialog';
+import { useSiteFilter } from '@/components/companies/useSiteFilter';
+import { exportAction } from '@/components/files/fileActions';
+import { Screen } from '@/components/shell/Screen';
+import { Badge } from '@/components/ui/Badge';
+import { FilterBar, type Filter } from '@/components/ui/FilterBar';
+import { FilterToggle } from '@/components/ui/FilterToggle';
+import { namedOptions, optionsOf } from '@/components/ui/options';
+import { RecordList } from '@/components/ui/RecordList';
+import type { TableColumn } from '@/components/ui/TableRow';
+import { TwoLines } from '@/components/ui/TwoLines';
+import { severityTones } from '@/constants/Tones';
+import { useCan, useUser } from '@/hooks/account';
+import { useActivePeople, useCompanyId, useNames } from '@/hooks/companies';
+import { useFindings } from '@/hooks/findings';
+import { useUrlFilters } from '@/hooks/lists';
+import { FindingCard } from './FindingCard';
+import { FindingStateBadge } from './FindingStateBadge';
+
+const stateFilter: Filter = {
+  name: 'state',
+  label: 'Estado',
+  all: 'Todos los estados',
+  options: optionsOf({ pending: 'Sin cerrar', ...findingStateLabels }),
+};
+const severityFilter: Filter = {
+  name: 'severity',
+  label: 'Gravedad',
+  all: 'Toda gravedad',
+  options: optionsOf(severityLabels),
+};
+
+export function FindingsScreen(): ReactElement {
+  const [filters] = useUrlFilters();
+  const findings = useFindings(filters);
+  const companyId = useCompanyId();
+  const nameOf = useNames();
+  const user = useUser();
+  const seesAll = useCan('findings.readAll');
+  const [starting, setStarting] = useState(false);
+  const start = useCan('audits.edit') && {
+    label: 'Nueva auditoría',
+    icon: 'add' as const,
+    onPress: () => setStarting(true),
+  };
+  const ownerFilter = {
+    name: 'ownerId',
+    label: 'Responsable',
+    all: 'Todas las personas',
+    options: namedOptions(useActivePeople()),
+  };
+  const columns: TableColumn<Finding>[] = [
+    {
+      title: 'Hallazgo',
+      flex: 4,
+      cell: ({ description, siteId }) => <TwoLines title={description} detail={siteId ? nameOf(siteId) : undefined} />,
+    },
+    {
+      title: 'Gravedad',
+      width: 108,
+      sort: 'severity',
+      cell: ({ severity }) => <Badge label={severityLabels[severity]} tone={severityTones[severity]} />,
+    },
+    { title: 'Responsable', flex: 1.5, cell: (finding) => nameOf(finding.ownerId) },
+    { title: 'Plazo', width: 120, sort: 'dueDate', cell: (finding) => formatDay(finding.dueDate) },
+    { title: 'Estado', flex: 1.5, sort: 'urgency', cell: (finding) => <FindingStateBadge finding={finding} /> },
+  ];
+  return (
+    <Screen
+      title="Hallazgos"
+      actions={[findings.items.length > 0 && exportAction('/findings/export', { ...filters, companyId })]}
+    >
+      <FilterBar
+        searchLabel="Buscar hallazgo"
+        filters={[stateFilter, severityFilter, useSiteFilter(), ...(seesAll ? [ownerFilter] : [])]}
+      >
+        {seesAll && <FilterToggle label="Míos" icon="user" name="ownerId" value={user.id} />}
+      </FilterBar>
+      <RecordList
+        list={findings}
+        columns={columns}
+        card={(finding) => <FindingCard finding={finding} />}
+        onOpen={({ id }) => router.push(`/findings/${id}`)}
+        empty={{
+          icon: 'finding',
+          text: seesAll
+            ? 'Cada «No cumple» de una auditoría aparece aquí como un hallazgo.'
+            : 'No tiene hallazgos a su cargo.',
+          action: start,
+        }}
+      />
+      {starting && <NewAuditDialog onClose={() => setStarting(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { InspectionSchedule } from '@treile/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { DeadlineBadge } from '@/components/ui/DeadlineBadge';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { TwoLines } from '@/components/ui/TwoLines';
+import { useDueSchedules } from '@/hooks/checklists';
+import { useInspectAction } from './useInspectAction';
+import { useScheduleTitles } from './useScheduleTitles';
+
+interface DueInspectionsProps {
+  most: number;
+  style?: ViewStyle;
+}
+
+export function DueInspections({ most, style }: DueInspectionsProps): ReactElement | null {
+  const due = useDueSchedules();
+  const titlesOf = useScheduleTitles();
+  const actionFor = useInspectAction();
+  if (due.length === 0) return null;
+  const card = (schedule: InspectionSchedule): ReactElement => {
+    const action = actionFor(schedule);
+    return (
+      <Card key={schedule.id} style={styles.card}>
+        <Column gap={4} grow>
+          <Row>
+            <TwoLines {...titlesOf(schedule)} />
+          </Row>
+          <Row>
+            <DeadlineBadge due={schedule.dueOn} />
+          </Row>
+        </Column>
+        {action && <Button {...action} kind="outlined" />}
+      </Card>
+    );
+  };
+  return (
+    <View style={style}>
+      <Section
+        title="Inspecciones por hacer"
+        action={
+          due.length > most && { label: `Ver las ${due.length}`, onPress: () => router.push('/inspection-schedules') }
+        }
+      >
+        {due.slice(0, most).map(card)}
+      </Section>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
+});

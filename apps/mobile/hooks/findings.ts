@@ -1,0 +1,63 @@
+import {
+  abridge,
+  daysBetween,
+  findingState,
+  severityLabels,
+  type CloseFindingInput,
+  type CommentInput,
+  type Finding,
+  type FindingEdit,
+} from '@treile/domain';
+import { today } from '@/services/clock';
+import { enqueue, type WriteTarget } from '@/services/queue/enqueue';
+import { saveOnline } from '@/services/saveOnline';
+import { useRecords } from '@/stores/records';
+import { useCompanyId } from './companies';
+import { useList, type Filters, type ListRules, type LoadedList } from './lists';
+
+const CLOSED_RANK = 1_000_000;
+
+const listRules: ListRules<Finding> = {
+  collection: 'findings',
+  defaultSort: 'urgency',
+  sorts: {
+    urgency: ({ progress, dueDate }) =>
+      progress === 'closed' ? CLOSED_RANK - daysBetween('1970-01-01', dueDate) : daysBetween('1970-01-01', dueDate),
+    dueDate: (finding) => finding.dueDate,
+    severity: (finding) => Object.keys(severityLabels).indexOf(finding.severity),
+  },
+  searchText: (finding) => `${finding.description} ${finding.requirement}`,
+  filters: {
+    state: (finding, state) =>
+      state === 'pending' ? finding.progress !== 'closed' : findingState(finding, today()) === state,
+  },
+};
+
+export function useFindings(filters: Filters): LoadedList<Finding> {
+  return useList(listRules, { ...filters, companyId: useCompanyId() });
+}
+
+/** A finding that exists only on this device goes after the record that raises it. */
+function target({ id, description, sourceId }: Finding): WriteTarget {
+  return {
+    recordId: id,
+    label: abridge(description, 120),
+    dependsOn: useRecords.getState().kept.findings?.[id] ? [] : [sourceId],
+  };
+}
+
+export function editFinding(finding: Finding, edit: FindingEdit): Promise<void> {
+  return enqueue('finding.edit', target(finding), edit);
+}
+
+export function commentOnFinding(finding: Finding, comment: CommentInput): Promise<void> {
+  return enqueue('finding.comment', target(finding), comment);
+}
+
+export function closeFinding(finding: Finding, evidence: CloseFindingInput): Promise<void> {
+  return enqueue('finding.close', target(finding), evidence);
+}
+
+export function reopenFinding({ id }: Finding): Promise<Finding> {
+  return saveOnline('findings', 'post', `/findings/${id}/reopen`);
+}
