@@ -71,7 +71,7 @@ const close: WriteKind<CloseFindingInput> = {
   apply(view, { recordId, userId, madeAt, refusal, body: { note = '', evidenceKeys = [] } }) {
     if (refusal || view.get('findings', recordId)?.closedAt) return;
     view.change('findings', recordId, () => ({
-      progress: 'closed',
+      progress: 'closed' as const,
       closedAt: madeAt,
       closedBy: userId,
       closingNote: note,
