@@ -12,6 +12,8 @@ import { startMailInbox } from './inbox';
 import { startSourcePdfRenderer } from './pdf';
 import { loadSampleOnce, sampleLogins } from './sample';
 import { devSettings, isLoopback } from './settings';
+import { smsToInbox } from './sms';
+import { sourceSpreadsheets } from './spreadsheets';
 
 const running: { stop: () => Promise<void> }[] = [];
 
@@ -39,11 +41,14 @@ async function run(): Promise<void> {
   await assertPortFree(settings);
   await createDatabaseIfMissing(settings.DATABASE_URL);
   const expo = await keep(startExpo(settings));
+  const mailer = smtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
   const seal = { p12: await readFile(settings.SEAL_P12_PATH), password: settings.SEAL_P12_PASSWORD };
   await keep(
     startServer(settings, {
       logger: pino({ level: 'warn' }),
-      mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+      mailer,
+      sms: smsToInbox(mailer),
+      spreadsheets: sourceSpreadsheets(),
       pdf: await startSourcePdfRenderer(seal),
       webApp: expo.webApp,
     }),

@@ -4,7 +4,11 @@ import manifest from './package.json';
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { main: 'src/main.ts', pdfWorker: 'src/services/pdf/worker.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    pdfWorker: 'src/services/pdf/worker.ts',
+    sheetWorker: 'src/services/sheets/worker.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

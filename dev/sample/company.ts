@@ -1,4 +1,4 @@
-import { addDays, chileDay, type Company, type Instant, type Site } from '@treile/domain';
+import { addDays, chileDay, type Company, type Instant, type Role, type Site } from '@treile/domain';
 import { register, type Account } from '../../test/support/client';
 import { queryOnce } from '../../test/support/database';
 import { createUser } from '../../test/support/records';
@@ -8,6 +8,8 @@ import { drawLogo } from './pictures';
 export interface Sample {
   admin: Account;
   specialist: Account;
+  hr: Account;
+  member: Account;
   company: Company;
   plant: Site;
   warehouse: Site;
@@ -15,6 +17,8 @@ export interface Sample {
 
 export const ADMIN_EMAIL = 'admin@ejemplo.test';
 export const SPECIALIST_EMAIL = 'prevencion@ejemplo.test';
+export const HR_EMAIL = 'personas@ejemplo.test';
+export const MEMBER_EMAIL = 'comite@ejemplo.test';
 
 /** Mid-morning in Chile on an earlier day, plus `minutes`. */
 export function daysAgo(days: number, minutes = 0): Instant {
@@ -27,12 +31,14 @@ export async function loadCompany(url: string, databaseUrl: string): Promise<Sam
     name: 'Andrea Ejemplo',
     email: ADMIN_EMAIL,
   });
-  const specialist = await createUser(
-    { database: { query: (text, values) => queryOnce(databaseUrl, text, values) } },
-    admin,
-    'specialist',
-    { name: 'Pablo Muestra', email: SPECIALIST_EMAIL },
-  );
+  const addUser = (role: Role, name: string, email: string): Promise<Account> =>
+    createUser({ database: { query: (text, values) => queryOnce(databaseUrl, text, values) } }, admin, role, {
+      name,
+      email,
+    });
+  const specialist = await addUser('specialist', 'Pablo Muestra', SPECIALIST_EMAIL);
+  const hr = await addUser('hr', 'Rosa Modelo', HR_EMAIL);
+  const member = await addUser('member', 'Mario Prueba', MEMBER_EMAIL);
   const founder = admin.at(daysAgo(180));
   const company = await founder.post<Company>('/companies', {
     name: 'Maestranza Ejemplo SpA',
@@ -45,5 +51,5 @@ export async function loadCompany(url: string, databaseUrl: string): Promise<Sam
     founder.post('/sites', { companyId: company.id, name, region });
   const plant = await addSite('Planta Quilicura', 'Metropolitana');
   const warehouse = await addSite('Bodega Talcahuano', 'Biobío');
-  return { admin, specialist, company: { ...company, sites: [warehouse, plant] }, plant, warehouse };
+  return { admin, specialist, hr, member, company: { ...company, sites: [warehouse, plant] }, plant, warehouse };
 }

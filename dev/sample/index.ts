@@ -3,10 +3,11 @@ import type { Settings } from '../../apps/server/src/settings';
 import { PASSWORD } from '../../test/support/client';
 import { queryOnce } from '../../test/support/database';
 import { loadAudits } from './audits';
-import { ADMIN_EMAIL, loadCompany, SPECIALIST_EMAIL, type Sample } from './company';
+import { ADMIN_EMAIL, HR_EMAIL, loadCompany, MEMBER_EMAIL, SPECIALIST_EMAIL, type Sample } from './company';
+import { loadWorkforce } from './workforce';
 
 /** One a module, in order. */
-const loaders: ((sample: Sample) => Promise<void>)[] = [loadAudits];
+const loaders: ((sample: Sample) => Promise<void>)[] = [loadAudits, loadWorkforce];
 
 /** Only into a database with no users, so that the known logins never appear beside someone's real data. */
 export async function loadSampleOnce({ DATABASE_URL, HOST, PORT }: Settings): Promise<void> {
@@ -22,6 +23,8 @@ export async function sampleLogins({ DATABASE_URL }: Settings): Promise<[string,
   return [
     ['Administrator', ADMIN_EMAIL],
     ['Specialist', SPECIALIST_EMAIL],
+    ['HR', HR_EMAIL],
+    ['Committee', MEMBER_EMAIL],
     ['Password', PASSWORD],
   ];
 }

@@ -115,7 +115,7 @@ export function waitForSeal(account: Account, { id }: { id: string }): Promise<S
   });
 }
 
-/** A signed-in colleague of `admin`, with the same password. No route adds users yet, so this writes the rows. */
+/** A signed-in colleague of `admin`, with the same password. It writes the rows, which is quicker than an invite. */
 export async function createUser(
   { database }: { database: Pick<TestDatabase, 'query'> },
   admin: Account,

@@ -4,6 +4,7 @@ import type { Services } from '../../apps/server/src/services/context';
 import { smtpMailer } from '../../apps/server/src/services/mail/mailer';
 import type { PdfRenderer } from '../../apps/server/src/services/pdf/request';
 import { readSettings } from '../../apps/server/src/settings';
+import { sourceSpreadsheets } from '../../dev/spreadsheets';
 import { prepareInstallation, type Installation, type InstallationOptions } from './installation';
 
 export interface TestServer extends Installation {
@@ -24,6 +25,8 @@ const sharedRenderer: PdfRenderer = {
   close: async () => undefined,
 };
 
+const spreadsheets = sourceSpreadsheets();
+
 /** The server from source, in this process. Models bind to one database, so run one at a time in a process. */
 export async function startTestServer({ parts, ...given }: TestServerOptions = {}): Promise<TestServer> {
   const { remove, ...installation } = await prepareInstallation(given);
@@ -33,6 +36,7 @@ export async function startTestServer({ parts, ...given }: TestServerOptions = {
       logger: pino({ level: 'error' }),
       mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
       pdf: sharedRenderer,
+      spreadsheets: { ...spreadsheets, close: async () => undefined },
       ...parts,
     });
     return { ...installation, services: server.services, stop: () => server.stop().finally(remove) };

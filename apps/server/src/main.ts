@@ -6,6 +6,8 @@ import { exportedWebApp } from './http/webApp';
 import { startServer } from './server';
 import { smtpMailer } from './services/mail/mailer';
 import { startPdfRenderer } from './services/pdf/renderer';
+import { spreadsheetsIn } from './services/sheets/spreadsheets';
+import { gatewaySms } from './services/sms';
 import { blame, readSettings, SettingsError } from './settings';
 
 async function main(): Promise<void> {
@@ -16,6 +18,8 @@ async function main(): Promise<void> {
   const server = await startServer(settings, {
     logger,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    sms: settings.SMS_GATEWAY_URL ? gatewaySms(settings.SMS_GATEWAY_URL) : undefined,
+    spreadsheets: spreadsheetsIn(new URL('sheetWorker.js', import.meta.url)),
     pdf: await startPdfRenderer(new URL('pdfWorker.js', import.meta.url), seal).catch(
       blame('SEAL_P12_PATH and SEAL_P12_PASSWORD'),
     ),

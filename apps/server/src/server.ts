@@ -18,7 +18,7 @@ import { runJobs } from './services/jobs';
 import { blame, type Settings } from './settings';
 
 /** What an entry point hands in. */
-export interface Parts extends Pick<Services, 'mailer' | 'pdf' | 'logger'> {
+export interface Parts extends Pick<Services, 'mailer' | 'sms' | 'pdf' | 'spreadsheets' | 'logger'> {
   webApp?: RequestHandler;
 }
 
@@ -91,7 +91,7 @@ export async function startServer(settings: Settings, { webApp, ...parts }: Part
   async function stop(): Promise<void> {
     await Promise.all([once(http.close(), 'close'), runner?.stop()]);
     parts.mailer.close();
-    await Promise.all([parts.pdf.close(), db.close()]);
+    await Promise.all([parts.pdf.close(), parts.spreadsheets.close(), db.close()]);
   }
 
   try {

@@ -27,6 +27,7 @@ const settingsSchema = object({
   FILES_DIR: directory,
   SEAL_P12_PATH: given.test('exists', '${path} names a file that does not exist.', (path) => !path || existsSync(path)),
   SEAL_P12_PASSWORD: given,
+  SMS_GATEWAY_URL: address('https', 'http').optional(),
   TRUST_PROXY: string(),
 });
 

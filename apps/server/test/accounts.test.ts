@@ -20,6 +20,7 @@ describe('registering', () => {
       rut: null,
       role: 'admin',
       active: true,
+      muted: [],
     });
   });
 

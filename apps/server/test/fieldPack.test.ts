@@ -31,7 +31,13 @@ test("the pack holds one company's open work whole, with its sites, checklists a
   expect(idsOf(pack['checklist-templates'])).toEqual(
     expect.arrayContaining([...idsOf(builtInTemplates), draft.templateId]),
   );
-  expect(pack.users).toContainEqual({ id: admin.user.id, name: admin.user.name, role: 'admin', active: true });
+  expect(pack.users).toContainEqual({
+    id: admin.user.id,
+    name: admin.user.name,
+    role: 'admin',
+    active: true,
+    email: admin.user.email,
+  });
 });
 
 test('a committee member gets their own findings and that company, and no audits', async () => {

@@ -113,7 +113,7 @@ test('an owner gets one e-mail for an assignment, and one digest a day of what i
   await createSchedule(admin, company, { ownerId: user.id });
 
   vi.setSystemTime(`${tomorrow}T12:00:00Z`);
-  for (const _hour of [1, 2]) {
+  for (let hour = 0; hour < 2; hour += 1) {
     await startDigests.run(server.services);
     await jobsDone(server);
   }

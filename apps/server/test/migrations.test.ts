@@ -38,7 +38,7 @@ test('every foreign key leads an index', async () => {
 
 test('every model has exactly the columns of its table', async () => {
   const columns = await database.query<{ table: string; name: string }>(
-    "SELECT table_name AS table, column_name AS name FROM information_schema.columns WHERE table_schema = 'public'",
+    "SELECT table_name AS table, column_name AS name FROM information_schema.columns WHERE table_schema = 'public' AND is_generated = 'NEVER'",
   );
   for (const model of Object.values<ModelStatic<Model>>(tables)) {
     const declared = Object.values(model.getAttributes()).map(({ field }) => field);

@@ -8,9 +8,19 @@ export interface Person {
   name: string;
   role: Role;
   active: boolean;
+  /** Only administrators get it. */
+  email?: string;
 }
 
+export const notificationLabels = {
+  assignments: 'Correo cuando me asignan un hallazgo',
+  digest: 'Correo diario con mis pendientes',
+} as const;
+export type NotificationKind = keyof typeof notificationLabels;
+
 export interface User extends Person {
+  /** The notifications that they have turned off. */
+  muted: NotificationKind[];
   orgId: string;
   email: string;
   rut: string | null;

@@ -71,3 +71,7 @@ export function describeDeadline(due: Day, today: Day): string {
   const near = ['Venció ayer', 'Vence hoy', 'Vence mañana'][days + 1];
   return near ?? (days > 0 ? `Vence en ${days} días` : `Venció hace ${-days} días`);
 }
+
+export function daysFromNow(days: number): Instant {
+  return new Date(Date.now() + days * DAY_MS).toISOString();
+}

@@ -35,12 +35,21 @@ setLocale({
   },
 });
 
+export const FILE_TOO_LARGE = `El archivo supera el máximo de ${limits.fileBytes / 2 ** 20} MB.`;
 export const TOO_MANY_PHOTOS = `Puede adjuntar hasta ${limits.photosPerRecord} fotos. Quite una para agregar otra.`;
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 export function isId(value: unknown): value is string {
   return typeof value === 'string' && UUID.test(value);
+}
+
+/** `+56912345678`. A number with no country code is taken as Chilean. */
+export function normalizePhone(input: string): string | null {
+  const dialled = input.replace(/[\s().-]/g, '');
+  const chilean = /^(?:\+?56|0)?([2-9]\d{8})$/.exec(dialled);
+  if (chilean) return `+56${chilean[1]}`;
+  return /^\+(?!56)[1-9]\d{7,14}$/.test(dialled) ? dialled : null;
 }
 
 function cleaned(clean: (value: string) => string | null): StringSchema {
@@ -74,6 +83,13 @@ export const field = {
       .max(254)
       .email('Escriba un correo como nombre@empresa.cl.'),
 
+  phone: (): StringSchema =>
+    checked(
+      cleaned((value) => normalizePhone(value) ?? (value.trim() || null)),
+      (value) => normalizePhone(value) !== null,
+      'Escriba un teléfono como 9 1234 5678.',
+    ),
+
   day: (): StringSchema =>
     checked(
       cleaned((value) => value || null),
@@ -104,6 +120,12 @@ export const field = {
   /** One of the keys of a table of labels. */
   choice: <Value extends string>(labels: Record<Value, unknown>): StringSchema<Value | undefined> =>
     string<Value>().oneOf(Object.keys(labels) as Value[]),
+
+  optionalChoice: <Value extends string>(labels: Record<Value, unknown>): StringSchema<Value | null | undefined> =>
+    field
+      .choice(labels)
+      .transform((value: unknown) => (value === '' ? null : value))
+      .nullable(),
 
   photoKeys: (): ArraySchema<string[] | undefined, object> =>
     array(field.id().required()).max(limits.photosPerRecord, TOO_MANY_PHOTOS),

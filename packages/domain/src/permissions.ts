@@ -16,6 +16,10 @@ const table = {
   companies: { read: everyone, readAll: staff, edit: prevention },
   audits: { read: staff, edit: prevention, sign: prevention },
   findings: { read: everyone, readAll: staff, workOnOwn: everyone, edit: prevention },
+  users: { edit: ['admin'] },
+  workers: { read: staff, edit: staff },
+  documents: { read: everyone, edit: staff },
+  imports: { run: staff },
   dashboard: { read: staff },
 } satisfies Record<string, Record<string, Role[]>>;
 

@@ -46,3 +46,14 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
 export function abridge(text: string, length: number): string {
   return text.length > length ? `${storableText(text.slice(0, length - 1)).trimEnd()}…` : text;
 }
+
+const MOST_SUGGESTIONS = 6;
+
+/** The first few known texts that go on from what was typed. */
+export function suggest(known: string[], typed: string): string[] {
+  const found: string[] = [];
+  for (const text of known) {
+    if (text !== typed && matchesSearch(text, typed) && found.push(text) === MOST_SUGGESTIONS) break;
+  }
+  return found;
+}

@@ -14,7 +14,7 @@ const SIGN_IN_MS = 45 * DAY_MS;
 const freshExpiry = (): string => new Date(Date.now() + SIGN_IN_MS).toISOString();
 
 export function presentUser(user: UserRow | User): User {
-  return pick(user, ['id', 'orgId', 'name', 'email', 'rut', 'role', 'active']);
+  return pick(user, ['id', 'orgId', 'name', 'email', 'rut', 'role', 'active', 'muted']);
 }
 
 /** The token only names a row, which holds the expiry and can be revoked. */
@@ -37,7 +37,7 @@ export async function authenticate(services: Services, token: string): Promise<{
   if (!isId(signInId)) throw problems.signedOut();
   const [found] = await sql<User & { expiresAt: Date }>(
     { services },
-    `SELECT users.id, users.org_id AS "orgId", name, email, rut, role, active, expires_at AS "expiresAt"
+    `SELECT users.id, users.org_id AS "orgId", name, email, rut, role, active, muted, expires_at AS "expiresAt"
      FROM sign_ins JOIN users ON users.id = user_id WHERE sign_ins.id = $signInId AND active`,
     { signInId },
   );

@@ -7,7 +7,7 @@ import { object, type AnyObjectSchema, type InferType } from 'yup';
 import type { Call, Origin, Services, WriteCall } from '../services/context';
 import { incomingDir } from '../services/files/store';
 import { ifNotFound, problems } from '../services/problem';
-import { perAddress, spendAttempt } from '../services/rateLimit';
+import { perAddress, spendAttempt, type Allowance } from '../services/rateLimit';
 import { runWork } from '../services/timeline/work';
 import { authenticate } from './authenticate';
 import { once } from './idempotency';
@@ -30,6 +30,8 @@ interface Declaration<Schema> {
   permission: Permission;
   schema?: Schema;
   status?: number;
+  /** A rate limit for each user. */
+  allowance?: Allowance;
 }
 
 export interface Arguments<Input = unknown> {
@@ -52,9 +54,14 @@ export function originOf(request: Request): Origin {
   return { ip: request.ip ?? '', device: (request.get('user-agent') ?? '').slice(0, 300) };
 }
 
-async function admit(services: Services, request: Request, permission: Permission): Promise<Call> {
+async function admit(
+  services: Services,
+  request: Request,
+  { permission, allowance }: Declaration<unknown>,
+): Promise<Call> {
   const { user, signInId } = await authenticate(services, request.get('authorization')?.replace(/^Bearer /i, '') ?? '');
   if (!can(user.role, permission)) throw problems.forbidden();
+  if (allowance) await spendAttempt(services, allowance, user.id);
   return { services, orgId: user.orgId, user, signInId, ...originOf(request) };
 }
 
@@ -79,7 +86,7 @@ export function read<Schema extends AnyObjectSchema>(
     method: 'get',
     ...route,
     async answer(services, request, response) {
-      const call = await admit(services, request, route.permission);
+      const call = await admit(services, request, route);
       await readBody(request, response);
       return route.run(call, argumentsOf(request, route.schema));
     },
@@ -100,7 +107,7 @@ export function write<Schema extends AnyObjectSchema>(
   return {
     ...route,
     async answer(services, request, response) {
-      const call = await admit(services, request, route.permission);
+      const call = await admit(services, request, route);
       await readBody(request, response);
       const args = argumentsOf(request, route.schema);
       const deviceTime = request.get(apiHeaders.deviceTime) ?? '';
@@ -131,7 +138,7 @@ export function upload<Schema extends AnyObjectSchema>(
     ...route,
     method: 'post',
     async answer(services, request, response) {
-      const call = await admit(services, request, route.permission);
+      const call = await admit(services, request, route);
       const receive = multer({
         dest: incomingDir(services),
         defParamCharset: 'utf8',

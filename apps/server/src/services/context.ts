@@ -3,7 +3,9 @@ import type { Logger } from 'pino';
 import type { Sequelize, Transaction } from 'sequelize';
 import type { Mailer } from './mail/mailer';
 import type { PdfRenderer } from './pdf/request';
+import type { Spreadsheets } from './sheets/spreadsheets';
 import type { Signable } from './signing/signable';
+import type { Sms } from './sms';
 
 /** Whether the caller may read a record, and with it the record's timeline and files. */
 export type Reader = Permission | ((call: Call, id: string) => Promise<boolean>);
@@ -27,7 +29,10 @@ export interface Services {
   jwtSecret: string;
   filesDir: string;
   mailer: Mailer;
+  /** Absent when the operator has set no gateway. */
+  sms?: Sms;
   pdf: PdfRenderer;
+  spreadsheets: Spreadsheets;
   logger: Logger;
   catalog: Catalog;
 }

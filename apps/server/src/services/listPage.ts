@@ -11,6 +11,8 @@ interface Listing<Row extends OwnedRow, Item> {
   where?: WhereOptions<Attributes<Row>>[];
   /** SQL for the text that `q` searches. */
   search?: string;
+  /** In its place, a column that holds that text already folded. */
+  foldedSearch?: string;
   /** SQL, never null, for each sort key. */
   sorts: Record<string, string>;
   defaultSort: string;
@@ -46,12 +48,13 @@ export async function listPage<Row extends OwnedRow, Item>(
   const quote = (text: string): string => scope.services.db.escape(text);
   const columns = table.getAttributes();
   const equal = Object.entries({ companyId: 'companyId' in columns ? companyId : undefined, ...listing.equal });
+  const searched = listing.foldedSearch ?? (listing.search && `fold(${listing.search})`);
   const conditions = [
     Object.fromEntries(equal.filter(([, value]) => value !== undefined)),
     'archivedAt' in columns && { archivedAt: query.archived ? { [Op.ne]: null } : null },
     ...(listing.where ?? []),
-    ...(listing.search ? searchWords(q) : []).map((word) =>
-      literal(`fold(${listing.search}) LIKE ${quote(`%${word.replace(/[\\%_]/g, '\\$&')}%`)}`),
+    ...(searched ? searchWords(q) : []).map((word) =>
+      literal(`${searched} LIKE ${quote(`%${word.replace(/[\\%_]/g, '\\$&')}%`)}`),
     ),
     cursor && literal(`(${sortSql}, ${table.tableName}.id) ${onward} (${readCursor(cursor).map(quote).join()})`),
   ];

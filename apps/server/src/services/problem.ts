@@ -1,4 +1,4 @@
-import { formatNumber, limits, type ProblemBody } from '@treile/domain';
+import { FILE_TOO_LARGE, type ProblemBody } from '@treile/domain';
 
 /** A refusal that the caller can read and act on. */
 export class Problem extends Error {
@@ -28,8 +28,8 @@ export const problems = {
     new Problem(409, 'duplicate', message, field ? { [field]: message } : undefined),
   locked: (): Problem =>
     problems.conflict('signed_and_locked', 'El registro ya está firmado. Para cambiarlo, cree una nueva versión.'),
-  fileTooLarge: (): Problem =>
-    new Problem(413, 'too_large', `El archivo supera el máximo de ${formatNumber(limits.fileBytes / 2 ** 20)} MB.`),
+  fileTooLarge: (): Problem => new Problem(413, 'too_large', FILE_TOO_LARGE),
+  noSms: (): Problem => problems.invalid('Este servidor no envía SMS.', 'phone'),
   tooManyAttempts: (): Problem =>
     new Problem(429, 'too_many_attempts', 'Demasiados intentos. Espere unos minutos y vuelva a intentarlo.'),
 };

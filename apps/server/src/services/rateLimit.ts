@@ -26,6 +26,9 @@ function limiter(services: Services, { name, attempts, minutes }: Allowance): Ra
 /** Loose enough for a whole crew behind one site's Wi-Fi. */
 export const perAddress: Allowance = { name: 'address', attempts: 1500, minutes: 10 };
 
+/** For requests that send mail or SMS to people outside the organization. */
+export const outgoingMessages: Allowance = { name: 'messages', attempts: 300, minutes: 60 };
+
 /** Counts one attempt for `subject`. It takes its own connection, so call it outside a transaction. */
 export async function spendAttempt(services: Services, allowance: Allowance, subject: string): Promise<void> {
   try {

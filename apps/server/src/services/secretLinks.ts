@@ -24,14 +24,19 @@ export function linkState(link: SecretLinkRow): 'live' | 'spent' | 'expired' {
   return link.expiresAt > now() ? 'live' : 'expired';
 }
 
-/** Spends every link to the same target. Of two requests at once, the second waits, finds none left and gets false. */
-export async function spendLink(
+export async function revokeLinks(
   { transaction }: Work,
-  { purpose, targetId, tokenHash }: SecretLinkRow,
-): Promise<boolean> {
-  const [, spent] = await SecretLinks.update(
+  purpose: LinkTarget['purpose'],
+  targetId: string[],
+): Promise<SecretLinkRow[]> {
+  const [, links] = await SecretLinks.update(
     { spentAt: now() },
     { where: { purpose, targetId, spentAt: null }, returning: true, transaction },
   );
-  return spent.some((link) => link.tokenHash === tokenHash);
+  return links;
+}
+
+/** Spends every link to the same target. Of two requests at once, the second waits, finds none left and gets false. */
+export async function spendLink(work: Work, { purpose, targetId, tokenHash }: SecretLinkRow): Promise<boolean> {
+  return (await revokeLinks(work, purpose, [targetId])).some((link) => link.tokenHash === tokenHash);
 }

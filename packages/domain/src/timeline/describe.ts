@@ -1,17 +1,20 @@
 import { auditWording } from '../audits/wording';
 import { companyWording, siteWording } from '../companies';
+import { documentWording } from '../documents';
 import { findingWording } from '../findings';
 import { scheduleWording } from '../schedules';
+import { userWording } from '../team';
 import { counted } from '../text';
+import { workerWording } from '../workers';
 import type { EntryDescription, FieldWording, NameLookup, TimelineData, TimelineEntry, TimelineWording } from './entry';
 
 const wordings = {
   organization: { noun: 'la organización', fields: { name: 'Nombre' } },
-  user: {
-    noun: 'la cuenta',
-    fields: { name: 'Nombre', rut: 'RUT' },
-    actions: { password_changed: () => ({ sentence: 'cambió su contraseña' }) },
-  },
+  user: userWording,
+  invite: { noun: 'la invitación', fields: {} },
+  import: { noun: 'la importación', fields: {} },
+  worker: workerWording,
+  document: documentWording,
   company: companyWording,
   site: siteWording,
   checklist_template: { noun: 'la lista de verificación', fields: { name: 'Nombre' } },

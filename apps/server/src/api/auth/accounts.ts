@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { LoginInput, RegisterInput, Role, SignIn } from '@treile/domain';
 import bcrypt from 'bcrypt';
-import { Credentials, Organizations, Users, type UserRow } from '../../database/models';
+import { Op } from 'sequelize';
+import { Credentials, Organizations, SignIns, Users, type UserRow } from '../../database/models';
 import { signIn } from '../../http/authenticate';
 import type { Origin, Services, Work } from '../../services/context';
 import { Problem } from '../../services/problem';
@@ -10,7 +11,7 @@ import { onDuplicate } from '../../services/records';
 import { runWork } from '../../services/timeline/work';
 
 const BCRYPT_COST = 11;
-const perAccount: Allowance = { name: 'login', attempts: 10, minutes: 15 };
+export const perAccount: Allowance = { name: 'login', attempts: 10, minutes: 15 };
 
 export function hashPassword(password: string): Promise<string> {
   return bcrypt.hash(password, BCRYPT_COST);
@@ -20,6 +21,19 @@ export async function passwordMatches(user: UserRow | null, password: string): P
   const credential = user && (await Credentials.findByPk(user.authUid));
   // An unknown address takes as long as a wrong password.
   return credential ? bcrypt.compare(password, credential.passwordHash) : hashPassword(password).then(() => false);
+}
+
+/** Ends the user's sign-ins, except those to keep. Their devices' queues wait for the new password. */
+export async function replacePassword(
+  work: Work,
+  user: UserRow,
+  passwordHash: string,
+  keptSignIns: string[] = [],
+): Promise<void> {
+  const { transaction } = work;
+  await Credentials.update({ passwordHash }, { where: { id: user.authUid }, transaction });
+  await SignIns.destroy({ where: { userId: user.id, id: { [Op.notIn]: keptSignIns } }, transaction });
+  work.log('user', user.id, 'password_changed');
 }
 
 export async function createUser(

@@ -1,5 +1,5 @@
 import type { ResetPasswordInput, SignIn } from '@treile/domain';
-import { Credentials, SignIns, Users } from '../../database/models';
+import { Users } from '../../database/models';
 import { signIn } from '../../http/authenticate';
 import type { Services } from '../../services/context';
 import { startJob, type Job } from '../../services/jobs';
@@ -8,7 +8,7 @@ import { spendAttempt, type Allowance } from '../../services/rateLimit';
 import { findOwned } from '../../services/records';
 import { findLink, linkState, makeLink, spendLink } from '../../services/secretLinks';
 import { runWork } from '../../services/timeline/work';
-import { hashPassword } from './accounts';
+import { hashPassword, replacePassword } from './accounts';
 
 const HOUR_MS = 3_600_000;
 const perMailbox: Allowance = { name: 'recovery', attempts: 5, minutes: 60 };
@@ -42,7 +42,6 @@ export async function requestRecovery(services: Services, { email }: { email: st
   if (user) await startJob({ services, orgId: user.orgId }, mailRecoveryLink, user.id);
 }
 
-/** Signs every other device out. Their queues wait for the new password. */
 export async function resetPassword(services: Services, { code, password }: ResetPasswordInput): Promise<SignIn> {
   const unusable = new Problem(410, 'link_unusable', 'El enlace venció o ya se usó. Solicite uno nuevo.');
   const link = await findLink('recovery', code);
@@ -51,11 +50,8 @@ export async function resetPassword(services: Services, { code, password }: Rese
   const user = await findOwned(scope, Users, link.targetId);
   const passwordHash = await hashPassword(password);
   return runWork(scope, user, async (work) => {
-    const { transaction } = work;
     if (!user.active || !(await spendLink(work, link))) throw unusable;
-    await Credentials.update({ passwordHash }, { where: { id: user.authUid }, transaction });
-    await SignIns.destroy({ where: { userId: user.id }, transaction });
-    work.log('user', user.id, 'password_changed');
+    await replacePassword(work, user, passwordHash);
     return signIn(work, user);
   });
 }

@@ -42,7 +42,7 @@ const mailDigest: Job = {
   async run(scope, ownerId) {
     const today = chileDay();
     const owner = await findOwned(scope, Users, ownerId);
-    if (owner.digestSentOn === today) return;
+    if (owner.digestSentOn === today || owner.muted.includes('digest')) return;
     const findings = await findAllOwned(scope, Findings, {
       where: { ...stillOpen, ownerId, dueDate: { [Op.lte]: horizon() } },
       order: ['dueDate'],

@@ -4,6 +4,7 @@ import type { FileRow } from '../../database/models';
 import { read, upload } from '../../http/endpoint';
 import { FileReply } from '../../http/fileReply';
 import { readableFiles } from '../../services/files/attachments';
+import { clearLooseFiles, discardFile } from '../../services/files/looseFiles';
 import { filePath, previewPath, storeFile } from '../../services/files/store';
 import type { ApiModule } from '../module';
 
@@ -12,10 +13,15 @@ export const files: ApiModule = {
     upload({
       path: '/files',
       permission: 'account.use',
-      schema: object({ key: field.id() }),
+      schema: object({ key: field.id(), name: field.text() }),
       status: 201,
       async run(call, { input, file }) {
-        const { id } = await storeFile(call, file.path, { ...file, key: input.key, uploaderId: call.user.id });
+        const { id } = await storeFile(call, file.path, {
+          ...file,
+          name: input.name?.normalize() || file.name,
+          key: input.key,
+          uploaderId: call.user.id,
+        });
         return { fileKey: id };
       },
     }),
@@ -30,5 +36,12 @@ export const files: ApiModule = {
           : new FileReply(filePath(call.services, file), file.mime, file.name);
       },
     }),
+    read({
+      method: 'delete',
+      path: '/files/:id',
+      permission: 'account.use',
+      run: (call, { id }) => readableFiles(call, [id]).then(() => discardFile(call, id)),
+    }),
   ],
+  routines: [clearLooseFiles],
 };

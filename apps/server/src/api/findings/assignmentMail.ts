@@ -36,7 +36,7 @@ export const mailAssignments: Job = {
     });
     const [first, second] = findings;
     if (!first) return;
-    if (owner.active) {
+    if (owner.active && !owner.muted.includes('assignments')) {
       await scope.services.mailer.send({
         to: owner.email,
         subject: second ? `Le asignaron ${counted(findings.length, 'hallazgo')}` : 'Le asignaron un hallazgo',

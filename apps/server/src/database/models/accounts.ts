@@ -1,4 +1,4 @@
-import type { Role } from '@treile/domain';
+import type { InviteState, NotificationKind, Role } from '@treile/domain';
 import { column, defineTable, idColumn, now, owned } from '../table';
 
 export const Organizations = defineTable('organizations', {
@@ -17,6 +17,7 @@ export const Users = defineTable('users', {
   rut: column.text.nullable(),
   role: column.choice<Role>(),
   active: column.boolean.default(true),
+  muted: column.json<NotificationKind[]>().default(() => []),
   digestSentOn: column.day.nullable(),
 });
 export type UserRow = InstanceType<typeof Users>;
@@ -26,9 +27,21 @@ export const SignIns = defineTable('sign_ins', { ...owned, userId: column.id, ex
 export const SecretLinks = defineTable('secret_links', {
   tokenHash: column.text.key(),
   orgId: column.id,
-  purpose: column.choice<'recovery'>(),
+  purpose: column.choice<'recovery' | 'invite'>(),
   targetId: column.id,
   expiresAt: column.instant,
   spentAt: column.instant.nullable(),
 });
 export type SecretLinkRow = InstanceType<typeof SecretLinks>;
+
+export const Invites = defineTable('invites', {
+  ...owned,
+  email: column.text.nullable(),
+  phone: column.text.nullable(),
+  role: column.choice<Role>(),
+  state: column.choice<Exclude<InviteState, 'expired'>>().default('pending'),
+  invitedBy: column.id,
+  expiresAt: column.instant,
+  sentAt: column.instant.nullable(),
+});
+export type InviteRow = InstanceType<typeof Invites>;

@@ -68,7 +68,8 @@ export async function storeFile(scope: Scope, source: string, details: FileDetai
   const { key: id = randomUUID(), name, uploaderId, claimedType = '' } = details;
   const [{ size }, sha256, type] = await Promise.all([stat(source), hashFile(source), fileTypeFromFile(source)]);
   if (size === 0) throw problems.invalid('El archivo está vacío.', 'file');
-  const mime = type?.mime ?? 'application/octet-stream';
+  // XML may be an SVG or a page, so it gets no type that a browser would display.
+  const mime = type && type.ext !== 'xml' ? type.mime : 'application/octet-stream';
   const preview = IMAGE_TYPES.includes(mime) ? await makePreview(source) : undefined;
   if (!preview && IMAGE_TYPES.includes(claimedType)) throw notAnImage();
 

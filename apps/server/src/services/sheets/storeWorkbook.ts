@@ -1,7 +1,6 @@
 import type { Call } from '../context';
 import { storeBytes } from '../files/store';
 import type { SheetSpec } from './sheet';
-import { writeWorkbook } from './writeWorkbook';
 
 export interface Export {
   fileKey: string;
@@ -12,6 +11,9 @@ export interface Export {
 /** The file is open only to the caller, until a record holds it. */
 export async function storeWorkbook(call: Call, title: string, sheets: SheetSpec[]): Promise<Export> {
   const name = `${title.replace(/[\s\\/:*?"<>|]+/g, ' ').trim()}.xlsx`;
-  const { id, mime } = await storeBytes(call, await writeWorkbook(sheets), { name, uploaderId: call.user.id });
+  const { id, mime } = await storeBytes(call, await call.services.spreadsheets.write(sheets), {
+    name,
+    uploaderId: call.user.id,
+  });
   return { fileKey: id, name, mime };
 }

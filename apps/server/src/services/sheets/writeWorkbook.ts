@@ -1,4 +1,4 @@
-import writeExcelFile, { type Cell, type Feature } from 'write-excel-file/node';
+import writeExcelFile, { type Cell } from 'write-excel-file/node';
 import * as markup from 'write-excel-file/utility';
 import { ink, tones } from '../pdf/theme';
 import type { SheetCell, SheetSpec } from './sheet';
