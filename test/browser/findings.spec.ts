@@ -16,7 +16,6 @@ import {
   openModule,
   pressAction,
   text,
-  waitUntilSent,
 } from './steps/app';
 import { answer, signAndClose } from './steps/audits';
 import { inspect } from './steps/inspect';

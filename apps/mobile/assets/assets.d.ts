@@ -3,10 +3,7 @@ declare module '*.woff2' {
   export default asset;
 }
 
-declare module '*.png' {
-  export { default } from '*.woff2';
-}
-
 declare module '*.html' {
-  export { default } from '*.woff2';
+  const asset: number;
+  export default asset;
 }

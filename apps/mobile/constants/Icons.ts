@@ -23,6 +23,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
+import Folder from 'lucide-react-native/icons/folder';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import Image from 'lucide-react-native/icons/image';
@@ -30,6 +31,7 @@ import Info from 'lucide-react-native/icons/info';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
 import Menu from 'lucide-react-native/icons/menu';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Minus from 'lucide-react-native/icons/minus';
@@ -37,10 +39,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Signature from 'lucide-react-native/icons/signature';
+import Table2 from 'lucide-react-native/icons/table-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import Upload from 'lucide-react-native/icons/upload';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 
 /** Named for their meaning. Each is imported alone, since Metro would bundle the whole set. */
@@ -60,13 +67,16 @@ export const icons = {
   edit: Pencil,
   file: FileText,
   finding: Flag,
+  folder: Folder,
   gallery: Image,
   hide: EyeOff,
   history: History,
   home: House,
+  import: Upload,
   info: Info,
   list: ListChecks,
   lock: Lock,
+  mail: Mail,
   menu: Menu,
   more: EllipsisVertical,
   next: ChevronRight,
@@ -74,21 +84,25 @@ export const icons = {
   note: MessageSquareText,
   offline: CloudOff,
   paste: ClipboardPaste,
+  people: Users,
   previous: ChevronLeft,
   problem: CircleAlert,
   retry: RefreshCw,
   seal: ShieldCheck,
   search: Search,
+  settings: Settings,
   share: Share2,
   show: Eye,
   sign: Signature,
   signOut: LogOut,
   sort: ChevronsUpDown,
   synced: CloudCheck,
+  table: Table2,
   up: ChevronUp,
   upload: CloudUpload,
   user: CircleUser,
   version: CopyPlus,
+  worker: User,
 };
 
 export type IconName = keyof typeof icons;

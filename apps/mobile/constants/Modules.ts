@@ -43,4 +43,20 @@ export const appModules: AppModule[] = [
     permission: 'findings.read',
     tab: true,
   },
+  {
+    route: 'documents',
+    href: '/documents',
+    label: 'Documentos',
+    icon: 'folder',
+    group: 'Prevención',
+    permission: 'documents.read',
+  },
+  {
+    route: 'workers',
+    href: '/workers',
+    label: 'Trabajadores',
+    icon: 'worker',
+    group: 'Personas',
+    permission: 'workers.read',
+  },
 ];

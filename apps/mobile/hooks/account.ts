@@ -1,11 +1,14 @@
-import { can, counted, type Permission, type User } from '@treile/domain';
+import { can, counted, type Organization, type Permission, type ProfileEdit, type User } from '@treile/domain';
 import { use } from 'react';
 import { appModules, type AppModule } from '@/constants/Modules';
 import { UserContext } from '@/contexts/UserContext';
 import { signOut } from '@/services/account';
 import { confirm } from '@/services/confirm';
+import { sendOnline } from '@/services/saveOnline';
+import { rememberUser } from '@/services/session';
 import { countChanges } from '@/services/writes';
 import { useQueue } from '@/stores/queue';
+import { useRead } from './records';
 
 export function useUser(): User {
   const user = use(UserContext);
@@ -31,4 +34,12 @@ export async function askToSignOut(): Promise<void> {
     accept: 'Cerrar sesión',
   };
   if (unsent === 0 || (await confirm(warning))) await signOut();
+}
+
+export function useOrganization(): Organization | undefined {
+  return useRead<Organization>('/organization').data;
+}
+
+export function saveProfile(edit: ProfileEdit): Promise<User> {
+  return sendOnline('patch', '/auth/me', edit, rememberUser);
 }

@@ -1,19 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import {
-  fold,
-  limits,
-  type Company,
-  type CompanyInput,
-  type NameLookup,
-  type Page,
-  type PartyLookup,
-  type Person,
-  type SiteInput,
-  type User,
-} from '@treile/domain';
+import type { Company, CompanyInput, NameLookup, PartyLookup, Person, SiteInput, User } from '@treile/domain';
 import { useMemo } from 'react';
 import { api } from '@/services/api';
-import { Unreachable } from '@/services/errors';
 import { releaseFiles, uploadHeldFile } from '@/services/files';
 import { asking, keepCollections } from '@/services/keptRecords';
 import { FIELD_PACK_KEY } from '@/services/queryClient';
@@ -21,13 +9,15 @@ import { createOrEdit, sendOnline } from '@/services/saveOnline';
 import { noteSync, rememberUser } from '@/services/session';
 import { localRecord } from '@/stores/records';
 import { useSession } from '@/stores/session';
-import type { LoadedList } from './lists';
+import { useWholeList, type LoadedList } from './lists';
 import { fetchRecord, useLocalRecord, useLocalRecords } from './records';
 
 const FIELD_PACK_INTERVAL_MS = 300_000;
 
+const collator = new Intl.Collator('es');
+
 export function byName(a: { name: string }, b: { name: string }): number {
-  return fold(a.name) < fold(b.name) ? -1 : 1;
+  return collator.compare(a.name, b.name);
 }
 
 export function useCompanyId(): string {
@@ -62,23 +52,9 @@ export function useFieldPack(): void {
   });
 }
 
-async function downloadCompanies(): Promise<number> {
-  const asked = asking();
-  const companies: Company[] = [];
-  let cursor: string | null = null;
-  do {
-    const page: Page<Company> = await api.get('/companies', { cursor, limit: limits.maxPageSize });
-    companies.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  await keepCollections(asked, { companies });
-  return asked.at;
-}
-
 export function useCompanies(): LoadedList<Company> {
-  const { isPending, error, refetch } = useQuery({ queryKey: ['companies'], queryFn: downloadCompanies });
-  const items = [...useLocalRecords('companies')].sort(byName);
-  return { items, loading: isPending, error, offline: error instanceof Unreachable, retry: refetch };
+  const list = useWholeList('companies');
+  return { ...list, items: [...list.items].sort(byName) };
 }
 
 /** Colleagues who can be given work. */
@@ -110,7 +86,7 @@ export function partiesIn(companyId: string): PartyLookup {
 }
 
 export async function saveCompany(input: CompanyInput, id?: string): Promise<Company> {
-  if (input.logoKey) await uploadHeldFile(input.logoKey);
+  if (input.logoKey) await uploadHeldFile({ key: input.logoKey });
   const company = await createOrEdit('companies', id, input);
   if (input.logoKey) await releaseFiles([input.logoKey]);
   return company;

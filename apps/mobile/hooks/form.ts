@@ -116,3 +116,14 @@ export function useTask(): [busy: boolean, run: (task: () => unknown) => void] {
   };
   return [busy, (task) => void run(task)];
 }
+
+/** A record's fields as a form holds them: text, and empty where there is no value. */
+export function textValues<const Name extends string>(
+  record: object | undefined,
+  names: Name[],
+): Record<NoInfer<Name>, string> {
+  return Object.fromEntries(names.map((name) => [name, String(record?.[name as keyof object] ?? '')])) as Record<
+    Name,
+    string
+  >;
+}

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { matchesSearch, type Page } from '@treile/domain';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { limits, matchesSearch, type Page } from '@treile/domain';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useMemo, useRef } from 'react';
 import { api } from '@/services/api';
 import { Unreachable } from '@/services/errors';
-import { writtenSince } from '@/services/keptRecords';
-import { useRecords, type Collection, type RecordsState } from '@/stores/records';
-import type { Loading } from './records';
+import { asking, keepCollections, writtenSince } from '@/services/keptRecords';
+import { useRecords, type Collection, type RecordsState, type RecordTypes } from '@/stores/records';
+import { useLocalRecords, type Loading } from './records';
 
 export type Filters = Record<string, string | undefined>;
 
@@ -70,6 +70,39 @@ export function usePages<Item>(
   };
 }
 
+async function downloadAll<C extends Collection>(collection: C, companyId?: string): Promise<number> {
+  const asked = asking();
+  const records: RecordTypes[C][] = [];
+  let cursor: string | null = null;
+  do {
+    const page: Page<RecordTypes[C]> = await api.get(`/${collection}`, {
+      companyId,
+      cursor,
+      limit: limits.maxPageSize,
+    });
+    records.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  await keepCollections(asked, { [collection]: records }, companyId);
+  return asked.at;
+}
+
+/** A small collection, downloaded whole and kept. Its items are all that the device has of it, in no order. */
+export function useWholeList<C extends Collection>(collection: C, companyId?: string): LoadedList<RecordTypes[C]> {
+  const { isPending, error, refetch } = useQuery({
+    queryKey: [collection, 'whole', companyId],
+    queryFn: () => downloadAll(collection, companyId),
+    subscribed: useIsFocused(),
+  });
+  return {
+    items: useLocalRecords(collection),
+    loading: isPending,
+    error,
+    offline: error instanceof Unreachable,
+    retry: refetch,
+  };
+}
+
 function matches<Item extends object>(
   rules: ListRules<Item>,
   item: Item,
@@ -126,7 +159,8 @@ export function useList<Item extends { id: string }>(rules: ListRules<Item>, fil
   return { ...pages, items };
 }
 
-export function isFiltered({ sort: _sort, ...filters }: Filters): boolean {
+/** An order or a folder narrows nothing. */
+export function isFiltered({ sort: _sort, folder: _folder, owner: _owner, ...filters }: Filters): boolean {
   return Object.values(filters).some(Boolean);
 }
 

@@ -31,13 +31,24 @@ export function useLocalRecords<C extends Collection>(collection: C): RecordType
   return useMemo(() => Object.values({ ...kept, ...overlay }).filter(Boolean) as RecordTypes[C][], [kept, overlay]);
 }
 
+interface ReadOptions<Reply> {
+  enabled?: boolean;
+  /** Polls while the server is still working on the reply. */
+  awaiting?: (reply: Reply) => boolean;
+}
+
 /** A read that is not kept on the device. It refreshes only while its screen is in front. */
-export function useRead<Reply>(path: string, params?: object, enabled = true): UseQueryResult<Reply> {
+export function useRead<Reply>(
+  path: string,
+  params?: object,
+  { enabled, awaiting }: ReadOptions<Reply> = {},
+): UseQueryResult<Reply> {
   return useQuery({
     queryKey: [path, params],
     queryFn: () => api.get<Reply>(path, params),
     enabled,
     subscribed: useIsFocused(),
+    refetchInterval: ({ state: { data } }) => (data && awaiting?.(data) ? 1500 : false),
   });
 }
 

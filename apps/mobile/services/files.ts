@@ -24,15 +24,33 @@ export async function releaseFiles(fileKeys: string[], userId?: string): Promise
   for (const fileKey of fileKeys) await deviceFiles.remove(unsentFile(fileKey, userId));
 }
 
-/** Does nothing for a key that is not waiting on this device: the server has that file already. */
-export async function uploadHeldFile(fileKey: string, config: AxiosRequestConfig = {}, userId?: string): Promise<void> {
-  const file = await deviceFiles.formPart(unsentFile(fileKey, userId));
-  if (!file) return;
+type FileFields = { key?: string; name?: string };
+
+export async function uploadFile(file: Blob, fields: FileFields, config: AxiosRequestConfig): Promise<string> {
   const data = new FormData();
-  data.append('key', fileKey);
+  for (const [name, value] of Object.entries(fields)) data.append(name, value);
   data.append('file', file);
   const headers = { ...config.headers, 'Content-Type': 'multipart/form-data' };
-  await request({ method: 'post', url: '/files', data, timeout: TRANSFER_TIMEOUT_MS, ...config, headers });
+  return (
+    await request<{ fileKey: string }>({
+      method: 'post',
+      url: '/files',
+      data,
+      timeout: TRANSFER_TIMEOUT_MS,
+      ...config,
+      headers,
+    })
+  ).fileKey;
+}
+
+/** Does nothing for a key that is not waiting on this device: the server has that file already. */
+export async function uploadHeldFile(
+  fields: FileFields & { key: string },
+  config: AxiosRequestConfig = {},
+  userId?: string,
+): Promise<void> {
+  const file = await deviceFiles.formPart(unsentFile(fields.key, userId));
+  if (file) await uploadFile(file, fields, config);
 }
 
 /** A file never changes under its key, so one that was opened once opens again with no signal. */

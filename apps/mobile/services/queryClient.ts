@@ -11,3 +11,7 @@ export const FIELD_PACK_KEY = 'field-pack';
 export function refreshReads(): Promise<void> {
   return queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== FIELD_PACK_KEY });
 }
+
+export function refreshFieldPack(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [FIELD_PACK_KEY] });
+}

@@ -6,7 +6,9 @@ import type {
   Finding,
   InspectionSchedule,
   Instant,
+  LibraryDocument,
   Person,
+  Worker,
 } from '@treile/domain';
 import { create } from 'zustand';
 
@@ -16,9 +18,11 @@ export interface RecordTypes {
   'checklist-templates': ChecklistTemplate;
   companies: Company;
   dashboard: Dashboard & { id: string; readAt: Instant };
+  documents: LibraryDocument;
   findings: Finding;
   'inspection-schedules': InspectionSchedule;
   users: Person;
+  workers: Worker;
 }
 
 export type Collection = keyof RecordTypes;

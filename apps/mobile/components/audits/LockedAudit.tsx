@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { ProofCard } from '@/components/signing/ProofCard';
 import { TimelineDialog } from '@/components/timeline/TimelineDialog';
+import { archiveAction } from '@/components/ui/archiveAction';
 import type { Action } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Notice } from '@/components/ui/Notice';
@@ -12,7 +13,6 @@ import { useDesktop } from '@/hooks/appearance';
 import { startVersion } from '@/hooks/audits';
 import { useNames } from '@/hooks/companies';
 import { confirm } from '@/services/confirm';
-import { archiveOnline } from '@/services/saveOnline';
 import { toast } from '@/services/toast';
 import { AuditColumns } from './AuditColumns';
 import { AuditResult } from './AuditResult';
@@ -28,7 +28,6 @@ export function LockedAudit({ audit }: LockedAuditProps): ReactElement {
   const desktop = useDesktop();
   const mayEdit = useCan('audits.edit');
   const [showTimeline, setShowTimeline] = useState(false);
-  const archived = audit.archivedAt !== null;
 
   const goOn: Action = audit.nextId
     ? { label: 'Ver versión siguiente', icon: 'version', onPress: () => router.push(`/audits/${audit.nextId}`) }
@@ -41,12 +40,6 @@ export function LockedAudit({ audit }: LockedAuditProps): ReactElement {
     const message =
       'Sus respuestas ya no se pueden cambiar. Los cambios van en una nueva versión, y ambas quedan disponibles.';
     if (await confirm({ title: 'Esta auditoría está firmada', message, accept: goOn.label })) await goOn.onPress();
-  };
-  const toggleArchived = async (): Promise<void> => {
-    await archiveOnline('audits', audit.id, !archived);
-    toast.success(
-      archived ? 'La auditoría volvió a la lista.' : 'Auditoría archivada. La encontrará con el filtro Archivo.',
-    );
   };
 
   const summary = (
@@ -71,8 +64,7 @@ export function LockedAudit({ audit }: LockedAuditProps): ReactElement {
           icon: 'file',
           onPress: () => router.push(`/audits/${audit.previousId}`),
         },
-        mayEdit &&
-          audit.proof && { label: archived ? 'Desarchivar' : 'Archivar', icon: 'archive', onPress: toggleArchived },
+        mayEdit && audit.proof && archiveAction('audits', audit),
       ]}
     >
       <AuditColumns auditId={audit.id} aside={desktop && summary}>

@@ -30,7 +30,13 @@ export function TemplatesScreen(): ReactElement {
     onPress: () => router.push('/checklist-templates/new'),
   };
   return (
-    <Screen title="Listas de verificación" subtitle="Sirven para todas sus empresas" parent="/audits" primary={add}>
+    <Screen
+      title="Listas de verificación"
+      subtitle="Sirven para todas sus empresas"
+      parent="/audits"
+      primary={add}
+      actions={[add && { label: 'Importar', icon: 'import', onPress: () => router.push('/import/checklist') }]}
+    >
       <FilterBar searchLabel="Buscar lista" filters={[archivedFilter]} />
       <RecordList
         list={useTemplateList(filters)}

@@ -1,23 +1,30 @@
 import type { ReactElement } from 'react';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Dialog } from '@/components/ui/Dialog';
+import { Placeholder } from '@/components/ui/Placeholder';
 import { downloadAction, shareAction, type StoredFile } from './fileActions';
+import { FileImage } from './FileImage';
 import { PdfView } from './PdfView';
 
-interface PdfDialogProps {
+interface FileDialogProps {
   file: StoredFile;
   onClose: () => void;
 }
 
-export function PdfDialog({ file, onClose }: PdfDialogProps): ReactElement {
+/** Shows a PDF or an image. Any other file can only be shared or downloaded. */
+export function FileDialog({ file, onClose }: FileDialogProps): ReactElement {
+  const isPdf = file.mime === 'application/pdf';
+  const isImage = /^image\/(jpeg|png|webp|gif)$/.test(file.mime);
   return (
     <Dialog
       title={file.name}
-      size="full"
+      size={isPdf || isImage ? 'full' : 'fit'}
       onClose={onClose}
       footer={<ButtonRow actions={[downloadAction(file)]} primary={shareAction(file)} />}
     >
-      <PdfView file={file} />
+      {isPdf && <PdfView file={file} />}
+      {isImage && <FileImage fileKey={file.fileKey} label={file.name} full fit="contain" style={{ flex: 1 }} />}
+      {!isPdf && !isImage && <Placeholder icon="file" text="Este tipo de archivo se abre con otra aplicación." />}
     </Dialog>
   );
 }

@@ -63,6 +63,7 @@ export function AccountDrawer({ onClose }: AccountDrawerProps): ReactElement {
         <Divider />
         <View style={styles.foot}>
           <MenuEntry icon="synced" label="Sincronización" onPress={() => open('/sync')} />
+          <MenuEntry icon="settings" label="Ajustes" onPress={() => open('/settings')} />
           <MenuEntry
             role="button"
             icon="signOut"

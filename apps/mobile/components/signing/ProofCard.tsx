@@ -4,7 +4,7 @@ import { Linking, StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { downloadAction, shareAction } from '@/components/files/fileActions';
 import { FileImage } from '@/components/files/FileImage';
-import { PdfDialog } from '@/components/files/PdfDialog';
+import { FileDialog } from '@/components/files/FileDialog';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
@@ -73,7 +73,7 @@ export function ProofCard({ proof, title, version = 1 }: ProofCardProps): ReactE
           primary={shareAction(file)}
         />
       )}
-      {file && viewing && <PdfDialog file={file} onClose={() => setViewing(false)} />}
+      {file && viewing && <FileDialog file={file} onClose={() => setViewing(false)} />}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import Pad from 'signature_pad';
+import useLatestCallback from 'use-latest-callback';
 import { signatureColors } from '@/constants/Colors';
 import { amountsToSignature, pen, type SignaturePadProps } from './pad';
 
@@ -7,7 +8,7 @@ const DENSITY = 2;
 
 export function SignaturePad({ onChange }: SignaturePadProps): ReactElement {
   const ref = useRef<HTMLCanvasElement>(null);
-  const report = useEffectEvent(onChange);
+  const report = useLatestCallback(onChange);
   useEffect(() => {
     const canvas = ref.current as HTMLCanvasElement;
     const pad = new Pad(canvas, { ...pen, penColor: signatureColors.ink, throttle: 0 });
@@ -24,7 +25,7 @@ export function SignaturePad({ onChange }: SignaturePadProps): ReactElement {
       resizing.disconnect();
       pad.off();
     };
-  }, []);
+  }, [report]);
   return (
     <canvas
       ref={ref}

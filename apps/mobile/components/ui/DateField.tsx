@@ -3,11 +3,12 @@ import { useState, type ReactElement } from 'react';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import type { FieldBinding } from '@/hooks/form';
 import { today } from '@/services/clock';
+import { Button } from './Button';
 import { ControlFace } from './ControlFace';
 import { Field, type FieldProps } from './Field';
 import { Touchable } from './Touchable';
 
-export type DateFieldProps = FieldProps & FieldBinding<Day>;
+export type DateFieldProps = FieldProps & FieldBinding<Day> & { optional?: boolean };
 
 export function DateField({ value, onChange, ...field }: DateFieldProps): ReactElement {
   const [open, setOpen] = useState(false);
@@ -16,6 +17,7 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
       <Touchable aria-label={field.label} aria-valuetext={value && formatDay(value)} onPress={() => setOpen(true)}>
         <ControlFace text={value && formatDay(value)} icon="calendar" error={field.error} />
       </Touchable>
+      {field.optional && value !== '' && <Button kind="plain" label="Quitar la fecha" onPress={() => onChange('')} />}
       <DateTimePicker
         isVisible={open}
         mode="date"

@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Icon } from './Icon';
 import { Input } from './Input';
 
@@ -14,12 +15,12 @@ const PAUSE_MS = 150;
 /** Reports what was typed once the typing pauses. */
 export function SearchBox({ label, value = '', onChange }: SearchBoxProps): ReactElement {
   const [typed, setTyped] = useState<string>();
-  const report = useEffectEvent(onChange);
+  const report = useLatestCallback(onChange);
   if (typed === value) setTyped(undefined);
   useEffect(() => {
     const timer = typed === undefined ? undefined : setTimeout(() => report(typed), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [typed]);
+  }, [typed, report]);
   return (
     <View style={styles.box}>
       <Input

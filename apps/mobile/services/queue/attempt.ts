@@ -48,7 +48,7 @@ async function uploadFiles(write: QueuedWrite, config: AxiosRequestConfig): Prom
     const onUploadProgress = ({ progress = 0 }: { progress?: number }): void =>
       useQueue.setState({ sending: { writeId: write.id, progress: (index + progress) / fileKeys.length } });
     onUploadProgress({});
-    await uploadHeldFile(fileKey, { ...config, timeout: PHOTO_TIMEOUT_MS, onUploadProgress }, write.userId);
+    await uploadHeldFile({ key: fileKey }, { ...config, timeout: PHOTO_TIMEOUT_MS, onUploadProgress }, write.userId);
     await remark(write.id, ({ uploadedFileKeys }) => ({ uploadedFileKeys: [...uploadedFileKeys, fileKey] }));
   }
 }
