@@ -25,7 +25,17 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '**/dist-native/', '**/.expo/', '.data/', 'apps/mobile/public/viewer/', '**/test-results/', '**/expo-env.d.ts'] },
+  {
+    ignores: [
+      '**/dist/',
+      '**/dist-native/',
+      '**/.expo/',
+      '.data/',
+      'apps/mobile/public/viewer/',
+      '**/test-results/',
+      '**/expo-env.d.ts',
+    ],
+  },
   expo,
   {
     settings: { 'import/resolver': { typescript: { project: `${__dirname}/apps/mobile/tsconfig.json` } } },

@@ -40,7 +40,7 @@ test('every model has exactly the columns of its table', async () => {
   const columns = await database.query<{ table: string; name: string }>(
     "SELECT table_name AS table, column_name AS name FROM information_schema.columns WHERE table_schema = 'public' AND is_generated = 'NEVER'",
   );
-  for (const model of Object.values<ModelStatic<Model>>(tables)) {
+  for (const model of Object.values(tables).filter((table) => typeof table === 'function') as ModelStatic<Model>[]) {
     const declared = Object.values(model.getAttributes()).map(({ field }) => field);
     const stored = columns.filter(({ table }) => table === model.tableName).map(({ name }) => name);
     expect(declared.sort(), model.tableName).toEqual(stored.sort());

@@ -47,3 +47,9 @@ export const createsRecord = { newIds: ['body.id'], foreign: { 'body.id': 409 } 
 
 /** For a record that a committee member sees only when they have a part in it. */
 export const staffRecord: Example = { allowed: staff, hiddenFrom: ['member'] };
+
+/** For a record that requests do not use up. */
+export function oncePer<Made>(make: (organization: Organization) => Made): (organization: Organization) => Made {
+  const made = new Map<Organization, Made>();
+  return (organization) => made.get(organization) ?? made.set(organization, make(organization)).get(organization)!;
+}

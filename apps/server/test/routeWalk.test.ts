@@ -15,7 +15,10 @@ const examples = Object.values(
 const nameOf = ({ method, path }: Route) => `${method.toUpperCase()} ${path}`;
 const routes = modules.flatMap((module) => module.routes);
 
-const server = useServer();
+// The walk signs hundreds of records and reads none of their PDFs.
+const server = useServer({
+  parts: { pdf: { render: async () => Buffer.from('%PDF-1.7'), close: async () => undefined } },
+});
 let ours: Organization, theirs: Organization;
 
 async function organizationOf(admin: Account): Promise<Organization> {

@@ -1,4 +1,5 @@
 // The library's formatting functions would bring all of date-fns into the app.
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 /** A calendar day as `YYYY-MM-DD`. Days compare as strings, so Chile's missing midnight never matters. */
@@ -74,4 +75,10 @@ export function describeDeadline(due: Day, today: Day): string {
 
 export function daysFromNow(days: number): Instant {
   return new Date(Date.now() + days * DAY_MS).toISOString();
+}
+
+/** A Chilean date and `HH:mm`. A time in the hour that September skips stays on its day. */
+export function chileInstant(day: Day, time: string): Instant {
+  const moment = fromZonedTime(`${day}T${time}:00`, CHILE_TIME_ZONE);
+  return new Date(moment.getTime() + (chileDay(moment) < day ? 3_600_000 : 0)).toISOString();
 }

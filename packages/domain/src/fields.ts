@@ -117,6 +117,14 @@ export const field = {
       .min(0)
       .max(max),
 
+  decimal: (max: number): NumberSchema =>
+    number()
+      .transform((value: unknown, typed: unknown) =>
+        typeof typed === 'string' ? (typed.trim() === '' ? undefined : Number(typed.replace(',', '.'))) : value,
+      )
+      .typeError('Escriba un número, como 1,5.')
+      .max(max),
+
   /** One of the keys of a table of labels. */
   choice: <Value extends string>(labels: Record<Value, unknown>): StringSchema<Value | undefined> =>
     string<Value>().oneOf(Object.keys(labels) as Value[]),

@@ -19,7 +19,7 @@ export type FindingState = keyof typeof findingStateLabels;
 /** How far the work has come. Overdue is never stored: it follows from the date. */
 export type FindingProgress = Exclude<FindingState, 'overdue'>;
 
-export type FindingSource = 'audit';
+export type FindingSource = 'audit' | 'minutes';
 
 export interface Finding {
   id: string;

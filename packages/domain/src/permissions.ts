@@ -18,6 +18,8 @@ const table = {
   findings: { read: everyone, readAll: staff, workOnOwn: everyone, edit: prevention },
   users: { edit: ['admin'] },
   workers: { read: staff, edit: staff },
+  committees: { read: everyone, readAll: staff, seat: staff, edit: prevention },
+  signatures: { follow: staff },
   documents: { read: everyone, edit: staff },
   imports: { run: staff },
   dashboard: { read: staff },

@@ -20,6 +20,8 @@ export interface Worker {
   sex: Sex | null;
   hiredOn: Day | null;
   active: boolean;
+  /** The last size delivered of each PPE item, by its name. */
+  sizes: Record<string, string>;
 }
 
 export const workerFormSchema = object({

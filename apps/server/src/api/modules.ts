@@ -1,6 +1,8 @@
 import { audits } from './audits/routes';
 import { auth } from './auth/routes';
 import { checklistTemplates } from './checklist-templates/routes';
+import { minutes } from './committees/minutes';
+import { committees } from './committees/routes';
 import { companies } from './companies/routes';
 import { dashboard } from './dashboard/routes';
 import { digest } from './digest/digest';
@@ -13,9 +15,13 @@ import { imports } from './imports/routes';
 import { inspectionSchedules } from './inspection-schedules/routes';
 import { invites } from './invites/routes';
 import type { ApiModule } from './module';
+import { ppeCatalogue } from './ppe/catalogue';
+import { ppeDeliveries } from './ppe/deliveries';
 import { proofs } from './proofs/routes';
+import { signatureRequests } from './signatures/routes';
 import { sites } from './sites/routes';
 import { timeline } from './timeline/routes';
+import { trainingSessions } from './training-sessions/routes';
 import { users } from './users/routes';
 import { workers } from './workers/routes';
 
@@ -23,6 +29,8 @@ export const modules: ApiModule[] = [
   audits,
   auth,
   checklistTemplates,
+  minutes,
+  committees,
   companies,
   dashboard,
   digest,
@@ -34,9 +42,13 @@ export const modules: ApiModule[] = [
   imports,
   inspectionSchedules,
   invites,
+  ppeCatalogue,
+  ppeDeliveries,
   proofs,
+  signatureRequests,
   sites,
   timeline,
+  trainingSessions,
   users,
   workers,
 ];

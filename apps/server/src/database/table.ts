@@ -48,7 +48,7 @@ type Defaulted<C extends Columns> = {
   [Name in keyof C]: C[Name]['types']['hasDefault'] extends true ? Name : never;
 }[keyof C];
 type NewValues<C extends Columns> = Omit<Values<C>, Defaulted<C>> & Partial<Pick<Values<C>, Defaulted<C>>>;
-type Row<C extends Columns> = Model<Values<C>, NewValues<C>> & Values<C>;
+export type Row<C extends Columns> = Model<Values<C>, NewValues<C>> & Values<C>;
 
 const initializers: ((sequelize: Sequelize) => void)[] = [];
 

@@ -24,7 +24,9 @@ const emailSchema = field.email();
 const shortText = (text: string): string | null => (text.length <= limits.nameLength ? oneLine(text) : null);
 
 function rutText({ cells: { rut, checkDigit } }: RawRow<Field>): string {
-  return checkDigit && !rut.includes('-') ? `${rut}-${checkDigit}` : rut;
+  // A spreadsheet that took them for numbers writes 41,000,001 or 41000001.0.
+  const [body = '', digit] = [rut, checkDigit].map((text) => text.replace(/[.,]0{1,2}$/, '').replaceAll(',', '.'));
+  return digit && !body.includes('-') ? `${body}-${digit}` : body;
 }
 
 function fullName({ name, surname, secondSurname }: Record<Field, string>): string {

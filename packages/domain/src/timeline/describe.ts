@@ -1,8 +1,10 @@
 import { auditWording } from '../audits/wording';
+import { committeeWording, meetingWording } from '../committees';
 import { companyWording, siteWording } from '../companies';
 import { documentWording } from '../documents';
 import { findingWording } from '../findings';
 import { scheduleWording } from '../schedules';
+import { trainingWording } from '../signables/training';
 import { userWording } from '../team';
 import { counted } from '../text';
 import { workerWording } from '../workers';
@@ -14,6 +16,12 @@ const wordings = {
   invite: { noun: 'la invitación', fields: {} },
   import: { noun: 'la importación', fields: {} },
   worker: workerWording,
+  training_session: trainingWording,
+  ppe_item: { noun: 'el elemento', fields: { name: 'Nombre' } },
+  ppe_delivery: { noun: 'la entrega', fields: {} },
+  committee: committeeWording,
+  meeting: meetingWording,
+  minutes: { noun: 'el acta', fields: {} },
   document: documentWording,
   company: companyWording,
   site: siteWording,
@@ -33,6 +41,11 @@ const sharedSentences: Record<string, (noun: string, data: TimelineData) => stri
   commented: (_noun, { photos }) =>
     photos ? `comentó y adjuntó ${counted(Number(photos), 'foto')}` : 'agregó un comentario',
   signed: (noun) => `firmó ${noun}`,
+  signature_taken: (_noun, { signerName }) => `tomó en su equipo la firma de ${String(signerName)}`,
+  link_sent: (_noun, { signerName }) => `pidió por enlace la firma de ${String(signerName)}`,
+  declined: (_noun, { reason }) => `no quiso firmar: ${String(reason)}`,
+  sent: (noun) => `envió a firma ${noun}`,
+  recalled: (noun) => `devolvió ${noun} a borrador, y anuló sus enlaces y firmas`,
   sealed: (_noun, data) => `selló el PDF con el folio ${String(data.folio)}`,
   versioned: (_noun, data) => `creó la versión ${String(data.version)}`,
 };

@@ -9,6 +9,7 @@ import { Problem } from '../../services/problem';
 import { forgetAttempts, spendAttempt, type Allowance } from '../../services/rateLimit';
 import { onDuplicate } from '../../services/records';
 import { runWork } from '../../services/timeline/work';
+import { stockCatalogue } from '../ppe/catalogue';
 
 const BCRYPT_COST = 11;
 export const perAccount: Allowance = { name: 'login', attempts: 10, minutes: 15 };
@@ -59,6 +60,7 @@ export async function register(
   return runWork({ services, orgId: randomUUID() }, founder, async (work) => {
     await Organizations.create({ id: work.orgId, name: organizationName }, { transaction: work.transaction });
     work.log('organization', work.orgId, 'created', { after: { name: organizationName } });
+    await stockCatalogue(work);
     return signIn(work, await createUser(work, founder, passwordHash));
   });
 }

@@ -12,7 +12,8 @@ export function inVisibleCompany({ user, services }: Call, column: 'id' | 'compa
   const userId = services.db.escape(user.id);
   return {
     [column]: {
-      [Op.in]: literal(`(SELECT company_id FROM findings WHERE owner_id = ${userId} AND withdrawn_at IS NULL)`),
+      [Op.in]: literal(`(SELECT company_id FROM findings WHERE owner_id = ${userId} AND withdrawn_at IS NULL
+        UNION SELECT company_id FROM committees JOIN committee_members ON committee_id = committees.id WHERE user_id = ${userId})`),
     },
   };
 }

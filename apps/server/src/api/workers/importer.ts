@@ -46,6 +46,7 @@ async function plan(scope: Scope, companyId: string, { rows, mapping }: ImportPr
     sex: null,
     hiredOn: null,
     active: true,
+    sizes: {},
   };
   const steps = rows.map((row): Step => {
     const { rut, name, position, email, phone, sex, hiredOn, site } = row;

@@ -13,6 +13,7 @@ export const Workers = defineTable('workers', {
   sex: column.choice<Sex>().nullable(),
   hiredOn: column.day.nullable(),
   active: column.boolean.default(true),
+  sizes: column.json<Record<string, string>>().default(() => ({})),
 });
 export type WorkerRow = InstanceType<typeof Workers>;
 

@@ -81,3 +81,21 @@ export function table({ heading, columns, rows, dense }: TableSpec): Content {
     },
   };
 }
+
+/** Plain text under a row of titles. A column's width follows how much it has to say. */
+export function textTable(heading: Content, [titles = [], ...rows]: string[][]): Content {
+  const weights = titles.map((title, column) =>
+    Math.sqrt(
+      rows.reduce(
+        (longest, row) => Math.min(200, Math.max(longest, row[column]?.length ?? 0)),
+        Math.max(10, title.length),
+      ),
+    ),
+  );
+  const unit = (BODY_WIDTH - titles.length * 2 * CELL_PADDING) / weights.reduce((sum, weight) => sum + weight, 0);
+  return table({
+    heading,
+    columns: titles.map((label, column) => ({ label, width: (weights[column] ?? 0) * unit })),
+    rows,
+  });
+}

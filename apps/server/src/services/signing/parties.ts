@@ -8,6 +8,7 @@ export async function lookUpParties(scope: Scope, ids: string[]): Promise<PartyL
     scope,
     `SELECT id, name, rut FROM (
        SELECT id, org_id, name, rut FROM companies
+       UNION ALL SELECT id, org_id, name, rut FROM workers
        UNION ALL SELECT id, org_id, name, NULL FROM sites
        UNION ALL SELECT id, org_id, name, NULL FROM users
      ) AS parties WHERE org_id = $orgId AND id = ANY($ids)`,

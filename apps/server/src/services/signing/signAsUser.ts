@@ -1,5 +1,5 @@
-import { EMPTY_SIGNATURE_MESSAGE, type SignedContent, type SignInput } from '@treile/domain';
-import { Users } from '../../database/models';
+import { EMPTY_SIGNATURE_MESSAGE, type EntityType, type SignedContent, type SignInput } from '@treile/domain';
+import { Users, type FileRow } from '../../database/models';
 import type { WriteCall } from '../context';
 import { attachImages } from '../files/attachments';
 import { showsSignature } from '../files/images';
@@ -27,6 +27,18 @@ async function signerRut(call: WriteCall, given: string | undefined): Promise<st
   return rut;
 }
 
+export async function attachDrawing(
+  call: WriteCall,
+  kind: EntityType,
+  recordId: string,
+  signatureKey: string,
+): Promise<FileRow> {
+  const [drawing] = await attachImages(call, kind, recordId, [signatureKey]);
+  if (!drawing || !(await showsSignature(previewPath(call.services, drawing))))
+    throw problems.invalid(EMPTY_SIGNATURE_MESSAGE, 'signatureKey');
+  return drawing;
+}
+
 /** Signs a record whose only signer is the caller. The record must be locked. */
 export async function signAsUser(
   call: WriteCall,
@@ -35,10 +47,7 @@ export async function signAsUser(
 ): Promise<void> {
   const { user, ip, device, deviceAt: signedAt } = call;
   const { signatureKey } = input;
-  const [drawing] = await attachImages(call, signable.kind, record.id, [signatureKey]);
-  if (!drawing || !(await showsSignature(previewPath(call.services, drawing)))) {
-    throw problems.invalid(EMPTY_SIGNATURE_MESSAGE, 'signatureKey');
-  }
+  const drawing = await attachDrawing(call, signable.kind, record.id, signatureKey);
   const content = await acceptContent(call, current, input.content);
   const signer = { signerName: user.name, signerRut: await signerRut(call, input.rut) };
   const { contentHash } = await issueProof(call, signable, record, content, [

@@ -159,3 +159,35 @@ button {
 button:active {
   opacity: 0.8;
 }
+.text {
+  white-space: pre-wrap;
+}
+canvas {
+  display: block;
+  width: 100%;
+  height: 200px;
+  border: 1px solid var(--muted);
+  border-radius: 8px;
+  background: #fff;
+}
+.quiet {
+  margin-top: 8px;
+  border: 1px solid var(--muted);
+  background: none;
+  color: var(--primary);
+}
+.check {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  font-weight: 400;
+}
+.check input {
+  flex: 0 0 24px;
+  accent-color: var(--primary);
+}
+summary {
+  margin: -16px;
+  padding: 16px;
+  cursor: pointer;
+}
