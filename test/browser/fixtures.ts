@@ -22,10 +22,17 @@ export const test = base.extend<Fixtures, { server: ProductionServer }>({
   baseURL: ({ server }, use) => use(server.url),
   admin: async ({ server }, use) => use(await register(server.url)),
   company: async ({ admin }, use) => use(await createCompany(admin)),
-  page: async ({ page }, use) => {
+  page: async ({ page, server }, use, run) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     await use(page);
+    if (run.status !== 'passed')
+      console.error(
+        server
+          .output()
+          .match(/.*"level":50.*/g)
+          ?.join('\n') ?? '',
+      );
     expect(errors).toEqual([]);
   },
 });

@@ -24,6 +24,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Folder from 'lucide-react-native/icons/folder';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import HardHat from 'lucide-react-native/icons/hard-hat';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import Image from 'lucide-react-native/icons/image';
@@ -37,6 +39,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
@@ -85,8 +88,10 @@ export const icons = {
   offline: CloudOff,
   paste: ClipboardPaste,
   people: Users,
+  ppe: HardHat,
   previous: ChevronLeft,
   problem: CircleAlert,
+  qr: QrCode,
   retry: RefreshCw,
   seal: ShieldCheck,
   search: Search,
@@ -98,6 +103,7 @@ export const icons = {
   sort: ChevronsUpDown,
   synced: CloudCheck,
   table: Table2,
+  training: GraduationCap,
   up: ChevronUp,
   upload: CloudUpload,
   user: CircleUser,

@@ -1,4 +1,4 @@
-import type { AuditState, FindingState, Result, Severity } from '@treile/domain';
+import type { AuditState, FindingState, MeetingState, Result, Severity, SigningState } from '@treile/domain';
 import type { Tone } from './Colors';
 
 export const resultTones: Record<Result, Tone> = { complies: 'success', fails: 'danger', na: 'neutral' };
@@ -11,3 +11,10 @@ export const findingStateTones: Record<FindingState, Tone> = {
   overdue: 'danger',
   closed: 'success',
 };
+
+export const signingTones: Record<SigningState, Tone> = {
+  draft: 'neutral',
+  pending_signatures: 'warning',
+  signed: 'success',
+};
+export const meetingTones: Record<MeetingState, Tone> = { scheduled: 'info', held: 'success', cancelled: 'neutral' };

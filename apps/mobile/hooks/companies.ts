@@ -79,7 +79,8 @@ export function useNames(): NameLookup {
 export function partiesIn(companyId: string): PartyLookup {
   const company = localRecord('companies', companyId);
   return (id) => {
-    if (id === company?.id) return { name: company.name, rut: company.rut };
+    const taxpayer = id === company?.id ? company : localRecord('workers', id);
+    if (taxpayer) return { name: taxpayer.name, rut: taxpayer.rut };
     const party = company?.sites.find((site) => site.id === id) ?? localRecord('users', id);
     return party && { name: party.name };
   };

@@ -127,3 +127,11 @@ export function textValues<const Name extends string>(
     string
   >;
 }
+
+/** A form's list with the entry `id` replaced, added at the end, or removed by null. */
+export function withEntry<Entry extends { id: string }>(list: Entry[], id: string, entry: Entry | null): Entry[] {
+  const replaced = list.some((each) => each.id === id)
+    ? list.map((each) => (each.id === id ? entry : each))
+    : [...list, entry];
+  return replaced.filter((each) => each !== null);
+}

@@ -82,7 +82,9 @@ export function useRecord<C extends Collection>(
     // The server has not heard of a record that exists only in the queue.
     enabled: kept !== undefined || local === undefined,
     subscribed: focused,
-    refetchInterval: kept && awaiting?.(kept) ? 1000 : false,
+    // The field pack may drop the record while it is on screen.
+    refetchInterval: ({ state: { data } }) =>
+      [kept ?? data].some((known) => known && awaiting?.(known)) ? 1000 : false,
   });
   const record = local === undefined && !(query.error instanceof ApiError) ? query.data : (local ?? undefined);
   const companyId = record && 'companyId' in record ? record.companyId : null;

@@ -1,10 +1,10 @@
-import type { SignedContent, SignInput, User } from '@treile/domain';
+import type { SignedContent, User } from '@treile/domain';
 import { toByteArray } from 'base64-js';
 import { holdFile } from '@/services/files';
 import { retire } from '@/services/queue/attempt';
 import { enqueue, type WriteTarget } from '@/services/queue/enqueue';
 import { rememberUser } from '@/services/session';
-import type { BodyOf, WriteName } from '@/services/writes';
+import type { WriteName } from '@/services/writes';
 import { useQueue } from '@/stores/queue';
 
 export interface DrawnSignature {
@@ -13,7 +13,7 @@ export interface DrawnSignature {
   rut: string;
 }
 
-type SigningWrite = { [Name in WriteName]: BodyOf<Name> extends SignInput ? Name : never }[WriteName];
+type SigningWrite = Extract<WriteName, `${string}.sign`>;
 
 export function holdSignature(drawing: string): Promise<string> {
   return holdFile(new Uint8Array(toByteArray(drawing.slice(drawing.indexOf(',') + 1))));

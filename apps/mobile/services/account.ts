@@ -6,11 +6,12 @@ import { api, authorization, request } from './api';
 import { deviceFiles } from './deviceFiles';
 import { downloadsFolder } from './files';
 import { recordsFolder } from './keptRecords';
-import { forgetSignIn, rememberSignIn } from './session';
+import { forgetSignIn, rememberSignIn, setHandOver } from './session';
 
 /** Calls one of the routes that answer with a token. */
 export async function enter(path: string, credentials: object): Promise<void> {
   await rememberSignIn(await api.post<SignIn>(path, credentials));
+  await setHandOver(null);
 }
 
 /** Works with no signal too. Copies of server data leave the device, unless unsent work is laid over them. */

@@ -41,6 +41,8 @@ export interface OutgoingFile {
 
 export interface Sharing {
   share: (file: OutgoingFile) => Promise<void>;
+  /** Copies it where there is no share sheet. */
+  shareLink: (url: string) => Promise<'shared' | 'copied'>;
   /** Only where saving is not part of the share sheet. */
   download?: (file: OutgoingFile) => Promise<void>;
 }

@@ -1,5 +1,5 @@
 import type { SignIn, User } from '@treile/domain';
-import { useSession } from '@/stores/session';
+import { useSession, type HandOver } from '@/stores/session';
 import { now, restoreClock } from './clock';
 import { drafts } from './drafts';
 import { failAsStorageFull } from './errors';
@@ -25,6 +25,7 @@ async function switchTo(signIn: SignIn | null, expiredEmail: string | null = nul
   const recall = (name: Memory): Promise<string | null> => drafts.read(name, signIn.user.id);
   useSession.setState({
     signIn,
+    handOver: await drafts.read<HandOver>('handOver', signIn.user.id),
     companyId: await recall('companyId'),
     siteId: await recall('siteId'),
     syncedAt: await recall('syncedAt'),
@@ -66,3 +67,9 @@ function remember(name: Memory, value: string): void {
 export const chooseCompany = (id: string): void => remember('companyId', id);
 export const rememberSite = (id: string): void => remember('siteId', id);
 export const noteSync = (): void => remember('syncedAt', now());
+
+/** Stored, so that neither a reload nor a restart opens the rest of the app. */
+export async function setHandOver(handOver: HandOver | null): Promise<void> {
+  await (handOver ? drafts.write('handOver', handOver) : drafts.remove('handOver'));
+  useSession.setState({ handOver });
+}

@@ -10,6 +10,12 @@ async function download({ name, mime, bytes }: OutgoingFile): Promise<void> {
 
 export const sharing: Sharing = {
   download,
+  async shareLink(url) {
+    if (!navigator.share) return navigator.clipboard.writeText(url).then(() => 'copied');
+    // Closing the sheet rejects.
+    await navigator.share({ url }).catch(() => undefined);
+    return 'shared';
+  },
   async share(file) {
     const files = [new File([file.bytes], file.name, { type: file.mime })];
     if (!navigator.canShare?.({ files })) return download(file);

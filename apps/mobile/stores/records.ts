@@ -1,13 +1,19 @@
 import type {
   Audit,
   ChecklistTemplate,
+  Committee,
   Company,
   Dashboard,
   Finding,
   InspectionSchedule,
   Instant,
   LibraryDocument,
+  Meeting,
+  Minutes,
   Person,
+  PpeDelivery,
+  PpeItem,
+  TrainingSession,
   Worker,
 } from '@treile/domain';
 import { create } from 'zustand';
@@ -16,11 +22,17 @@ import { create } from 'zustand';
 export interface RecordTypes {
   audits: Audit;
   'checklist-templates': ChecklistTemplate;
+  committees: Committee;
   companies: Company;
   dashboard: Dashboard & { id: string; readAt: Instant };
   documents: LibraryDocument;
   findings: Finding;
   'inspection-schedules': InspectionSchedule;
+  meetings: Meeting;
+  minutes: Minutes;
+  'ppe-deliveries': PpeDelivery;
+  'ppe-items': PpeItem;
+  'training-sessions': TrainingSession;
   users: Person;
   workers: Worker;
 }

@@ -1,10 +1,18 @@
-import type { Instant, SignIn } from '@treile/domain';
+import type { Instant, SignableKind, SignIn } from '@treile/domain';
 import { create } from 'zustand';
+
+/** The device is going from hand to hand for these records' signatures, until its owner types `pin`. */
+export interface HandOver {
+  title: string;
+  records: { kind: SignableKind; id: string }[];
+  pin: string;
+}
 
 interface SessionState {
   /** False until the device's stored sign-in, records and queue have been read. */
   restored: boolean;
   signIn: SignIn | null;
+  handOver: HandOver | null;
   companyId: string | null;
   /** The site that the user last picked in a form. */
   siteId: string | null;
@@ -19,6 +27,7 @@ interface SessionState {
 export const useSession = create<SessionState>(() => ({
   restored: false,
   signIn: null,
+  handOver: null,
   companyId: null,
   siteId: null,
   syncedAt: null,

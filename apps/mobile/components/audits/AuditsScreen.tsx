@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { DueInspections } from '@/components/schedules/DueInspections';
 import { Screen } from '@/components/shell/Screen';
+import { AboveList } from '@/components/ui/AboveList';
 import { archivedFilter, FilterBar, type Filter } from '@/components/ui/FilterBar';
 import { optionsOf } from '@/components/ui/options';
 import { RecordList } from '@/components/ui/RecordList';
@@ -58,10 +59,7 @@ export function AuditsScreen(): ReactElement {
         { label: 'Programación', icon: 'calendar', onPress: () => router.push('/inspection-schedules') },
       ]}
     >
-      <DueInspections
-        most={desktop ? 2 : 1}
-        style={desktop ? { paddingHorizontal: 24, paddingBottom: 16 } : { paddingHorizontal: 16, paddingTop: 8 }}
-      />
+      <DueInspections most={desktop ? 2 : 1} frame={AboveList} />
       <FilterBar searchLabel="Buscar auditoría" filters={auditFilters} />
       <RecordList
         list={audits}

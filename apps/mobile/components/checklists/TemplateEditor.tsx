@@ -11,7 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { READING_WIDTH } from '@/constants/Layout';
 import { useCan } from '@/hooks/account';
 import { useGutter } from '@/hooks/appearance';
-import { useForm } from '@/hooks/form';
+import { useForm, withEntry } from '@/hooks/form';
 import { goBack } from '@/hooks/navigation';
 import { archiveOnline, createOrEdit } from '@/services/saveOnline';
 import { toast } from '@/services/toast';
@@ -49,7 +49,6 @@ export function TemplateEditor({ template, copyOf }: TemplateEditorProps): React
   });
   const { lines } = form.values;
   const items = toItems(lines);
-  const isListed = (line: Line): boolean => lines.some(({ id }) => id === line.id);
   const setLines = (changed: Line[]): void => {
     form.set({ lines: changed });
     setDialog(undefined);
@@ -125,10 +124,8 @@ export function TemplateEditor({ template, copyOf }: TemplateEditorProps): React
       {typeof dialog === 'object' && (
         <LineDialog
           line={dialog}
-          onSave={(saved) =>
-            setLines(isListed(saved) ? lines.map((line) => (line.id === saved.id ? saved : line)) : [...lines, saved])
-          }
-          onRemove={isListed(dialog) ? () => setLines(lines.filter(({ id }) => id !== dialog.id)) : undefined}
+          onSave={(saved) => setLines(withEntry(lines, dialog.id, saved))}
+          onRemove={dialog.text ? () => setLines(withEntry(lines, dialog.id, null)) : undefined}
           onClose={() => setDialog(undefined)}
         />
       )}

@@ -25,6 +25,7 @@ import { SeverityBadge } from './SeverityBadge';
 
 const sources: Record<FindingSource, { label: string; path: string; permission: Permission }> = {
   audit: { label: 'Ver la auditoría', path: '/audits', permission: 'audits.read' },
+  minutes: { label: 'Ver el acta', path: '/minutes', permission: 'committees.readAll' },
 };
 
 export function FindingScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import type { InspectionSchedule } from '@treile/domain';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Fragment, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
@@ -15,10 +15,11 @@ import { useScheduleTitles } from './useScheduleTitles';
 
 interface DueInspectionsProps {
   most: number;
-  style?: ViewStyle;
+  /** Wraps it when there is something to show. */
+  frame?: ComponentType<{ children: ReactNode }>;
 }
 
-export function DueInspections({ most, style }: DueInspectionsProps): ReactElement | null {
+export function DueInspections({ most, frame: Frame = Fragment }: DueInspectionsProps): ReactElement | null {
   const due = useDueSchedules();
   const titlesOf = useScheduleTitles();
   const actionFor = useInspectAction();
@@ -40,7 +41,7 @@ export function DueInspections({ most, style }: DueInspectionsProps): ReactEleme
     );
   };
   return (
-    <View style={style}>
+    <Frame>
       <Section
         title="Inspecciones por hacer"
         action={
@@ -49,7 +50,7 @@ export function DueInspections({ most, style }: DueInspectionsProps): ReactEleme
       >
         {due.slice(0, most).map(card)}
       </Section>
-    </View>
+    </Frame>
   );
 }
 

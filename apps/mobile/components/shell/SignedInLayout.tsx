@@ -1,6 +1,7 @@
 import { Redirect, Stack, usePathname, useSegments } from 'expo-router';
 import { lazy, Suspense, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HandOverScreen } from '@/components/signing/HandOverScreen';
 import { UserContext } from '@/contexts/UserContext';
 import { useDesktop } from '@/hooks/appearance';
 import { useCompanyId, useFieldPack } from '@/hooks/companies';
@@ -41,10 +42,14 @@ export function SignedInLayout(): ReactElement {
   useEffect(() => {
     if (inside) useSession.setState({ returnTo: pathname });
   }, [inside, pathname]);
+  const handOver = useSession((state) => state.handOver);
   if (!user) return <Redirect href="/sign-in" />;
   return (
     <UserContext value={user}>
-      <Workspace key={user.id} />
+      <View style={handOver ? styles.hidden : styles.main}>
+        <Workspace key={user.id} />
+      </View>
+      {handOver && <HandOverScreen {...handOver} />}
     </UserContext>
   );
 }
@@ -52,4 +57,5 @@ export function SignedInLayout(): ReactElement {
 const styles = StyleSheet.create({
   workspace: { flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
+  hidden: { display: 'none' },
 });

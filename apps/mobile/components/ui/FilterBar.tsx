@@ -2,19 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDesktop, useGutter } from '@/hooks/appearance';
 import { useUrlFilters } from '@/hooks/lists';
-import { ControlFace } from './ControlFace';
-import type { Option } from './options';
+import { FilterPicker, type FilterPickerProps } from './FilterPicker';
 import { Row } from './Row';
 import { SearchBox } from './SearchBox';
-import { SystemPicker } from './SystemPicker';
 
-export interface Filter {
+export interface Filter extends Omit<FilterPickerProps, 'value' | 'onChange'> {
   /** Its parameter in the URL and in the list route. */
   name: string;
-  label: string;
-  /** The option that turns it off. */
-  all: string;
-  options: Option[];
 }
 
 export const archivedFilter: Filter = {
@@ -37,20 +31,14 @@ export function FilterBar({ searchLabel, filters = [], children }: FilterBarProp
   const search = searchLabel ? (
     <SearchBox label={searchLabel} value={chosen.q} onChange={(q) => choose({ q })} />
   ) : null;
-  const pickers = filters.map(({ name, label, all, options }) => {
-    const option = options.find(({ value }) => value === chosen[name]);
-    return (
-      <SystemPicker
-        key={name}
-        label={label}
-        value={option?.value ?? ''}
-        options={[{ value: '', label: all }, ...options]}
-        onChange={(value) => choose({ [name]: value })}
-      >
-        <ControlFace text={option?.label ?? label} active={Boolean(option)} />
-      </SystemPicker>
-    );
-  });
+  const pickers = filters.map((filter) => (
+    <FilterPicker
+      key={filter.name}
+      {...filter}
+      value={chosen[filter.name]}
+      onChange={(value) => choose({ [filter.name]: value })}
+    />
+  ));
   return useDesktop() ? (
     <Row wrap style={[styles.desktop, padding]}>
       {search && <View style={styles.search}>{search}</View>}

@@ -18,7 +18,8 @@ export function sendable(writes: QueuedWrite[]): QueuedWrite[] {
   const held = new Set<string>();
   return writes.filter((write) => {
     const waits = write.refusal || write.setAside || [write.recordId, ...write.dependsOn].some((id) => held.has(id));
-    if (waits) held.add(write.recordId);
+    // One person's refused signature says nothing against the next person's.
+    if (waits && !write.kind.endsWith('.signature')) held.add(write.recordId);
     return !waits;
   });
 }

@@ -2,11 +2,15 @@ import type { QueuedWrite } from '@/stores/queue';
 import { auditWrites } from './audits';
 import { findingWrites } from './findings';
 import type { WriteKind } from './kind';
+import { signableWrites } from './signables';
+import { workforceWrites } from './workforce';
 
 /** These names are stored on devices: never rename or remove one. */
 export const writeKinds = {
   ...auditWrites,
   ...findingWrites,
+  ...signableWrites,
+  ...workforceWrites,
 };
 
 export type WriteName = keyof typeof writeKinds;

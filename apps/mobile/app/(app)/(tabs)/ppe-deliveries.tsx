@@ -1,0 +1,1 @@
+export { PpeScreen as default } from '@/components/ppe/PpeScreen';

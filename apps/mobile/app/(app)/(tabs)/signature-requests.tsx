@@ -1,0 +1,1 @@
+export { PendingSignaturesScreen as default } from '@/components/signing/PendingSignaturesScreen';

@@ -1,0 +1,1 @@
+export { TrainingsScreen as default } from '@/components/training/TrainingsScreen';

@@ -1,0 +1,1 @@
+export { MinutesScreen as default } from '@/components/committees/MinutesScreen';

@@ -1,0 +1,101 @@
+import { dotted, formatInstant, signableRules, type Channel, type SignatureRequest } from '@treile/domain';
+import { useState, type ReactElement } from 'react';
+import { ActionMenu } from '@/components/ui/ActionMenu';
+import { Button, type Actions } from '@/components/ui/Button';
+import { LinkCard } from '@/components/ui/LinkCard';
+import { Section } from '@/components/ui/Section';
+import { useCan, useOrganization } from '@/hooks/account';
+import { useLocalRecords } from '@/hooks/records';
+import { stepOnline, type Signing } from '@/hooks/signables';
+import { api } from '@/services/api';
+import { sendNow } from '@/services/queue/sender';
+import { sendOnline } from '@/services/saveOnline';
+import { toast } from '@/services/toast';
+import { LinkDialog } from './LinkDialog';
+import { RequestBadge } from './RequestBadge';
+import { SignerDialog } from './SignerDialog';
+
+interface SignerListProps extends Signing {
+  detailOf?: (signer: SignatureRequest) => string | undefined;
+}
+
+const SHOWN_AT_A_TIME = 30;
+
+/** Who has signed and who is missing, with every way of getting a signature. */
+export function SignerList({ detailOf, ...signing }: SignerListProps): ReactElement | null {
+  const { signers } = signing.record;
+  const mayAsk = useCan(signableRules[signing.kind].edit);
+  const smsAvailable = useOrganization()?.smsAvailable;
+  const workers = useLocalRecords('workers');
+  const [opened, setOpened] = useState<{ signer: SignatureRequest; url?: string }>();
+  const [shown, setShown] = useState(SHOWN_AT_A_TIME);
+  const close = (): void => setOpened(undefined);
+  const signed = signers.filter(({ signedAt }) => signedAt).length;
+  if (signers.length === 0) return null;
+
+  const sendAll = async (): Promise<void> => {
+    const unreached = (await stepOnline(signing, 'send')).signers.filter(
+      ({ signedAt, channel }) => !signedAt && !channel,
+    ).length;
+    toast.info(
+      unreached > 0
+        ? `Sin correo: ${unreached}. Pueden firmar en este equipo o con un código QR.`
+        : 'Los enlaces van en camino.',
+    );
+  };
+  const actionsFor = (signer: SignatureRequest): Actions => {
+    const path = `/signature-requests/${signer.id}`;
+    const { email = signer.signerEmail, phone = signer.signerPhone } =
+      workers.find(({ id }) => id === signer.workerId) ?? {};
+    const send = (channel: Channel) => (): Promise<unknown> =>
+      sendNow().then(() => sendOnline('post', `${path}/send`, { channel }));
+    const verb = signer.channel ? 'Reenviar' : 'Enviar';
+    return [
+      { label: 'Firmar en este equipo', icon: 'sign', onPress: () => setOpened({ signer }) },
+      {
+        label: 'Código QR o enlace',
+        icon: 'qr',
+        onPress: () =>
+          sendNow()
+            .then(() => api.post<{ url: string }>(`${path}/link`))
+            .then(({ url }) => setOpened({ signer, url })),
+      },
+      email !== null && { label: `${verb} por correo`, icon: 'mail', onPress: send('email') },
+      smsAvailable && phone !== null && { label: `${verb} por SMS`, icon: 'note', onPress: send('sms') },
+    ];
+  };
+
+  return (
+    <Section
+      title={`Firmas: ${signed} de ${signers.length}`}
+      action={
+        mayAsk &&
+        signed < signers.length &&
+        signers.length > 1 && { label: 'Enviar enlaces', icon: 'mail', onPress: sendAll }
+      }
+    >
+      {signers.slice(0, shown).map((signer) => (
+        <LinkCard
+          key={signer.id}
+          title={signer.signerName}
+          detail={
+            signer.declineReason ??
+            dotted(signer.signedAt ? formatInstant(signer.signedAt) : signer.capacity, detailOf?.(signer))
+          }
+        >
+          <RequestBadge request={signer} />
+          {mayAsk && !signer.signedAt && <ActionMenu label="Pedir la firma" actions={actionsFor(signer)} />}
+        </LinkCard>
+      ))}
+      {signers.length > shown && (
+        <Button kind="outlined" label="Ver más" onPress={() => setShown(shown + SHOWN_AT_A_TIME)} />
+      )}
+      {opened &&
+        (opened.url ? (
+          <LinkDialog signerName={opened.signer.signerName} url={opened.url} onClose={close} />
+        ) : (
+          <SignerDialog {...signing} signer={opened.signer} onClose={close} />
+        ))}
+    </Section>
+  );
+}

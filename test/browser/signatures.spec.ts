@@ -1,0 +1,148 @@
+import { pdfImageCount, verifySeal } from '../support/pdf';
+import { createCommittee, createCrew, createDelivery, mailedLink, signOnDevice } from '../support/signing';
+import { expect, test } from './fixtures';
+import {
+  button,
+  chooseFromMenu,
+  dialog,
+  downloadFrom,
+  drawSignature,
+  field,
+  fill,
+  openAs,
+  text,
+  waitUntilSent,
+} from './steps/app';
+import { inspect } from './steps/inspect';
+import { passThePhone } from './steps/signing';
+
+test('checks 7 and 8: minutes are signed only by the third e-mailed link, and a used link offers no pad', async ({
+  page,
+  context,
+  server,
+  admin,
+  company,
+}) => {
+  const crew = await createCrew(admin, company);
+  const committee = await createCommittee(admin, company, crew.slice(0, 2));
+  await openAs(page, admin, company, `/committees/${committee.id}`);
+  await button(page, 'Agregar integrante').click();
+  await field(page, 'Persona de la nómina').selectOption({ label: crew[2].name });
+  await page.getByRole('radio', { name: 'Presidencia' }).click();
+  await button(page, 'Guardar').click();
+  await expect(page.getByRole('link', { name: crew[2].name })).toContainText('Presidencia');
+  await inspect(page, 'committee');
+  await button(page, 'Citar a reunión').click();
+  await button(page, 'Guardar').click();
+  await button(page, 'Pasar lista').click();
+  for (const { name } of crew.slice(1)) await page.getByRole('checkbox', { name }).click();
+  await inspect(page, 'meeting-form');
+  await button(page, 'Guardar').click();
+  await button(page, 'Redactar el acta').click();
+  await fill(page, { 'Temas tratados': 'Se revisó el plan de emergencia.' });
+  await button(page, 'Agregar acuerdo').click();
+  await fill(page, { 'Qué se acordó': 'Hacer un simulacro' });
+  await button(page, 'Listo').click();
+  await button(page, 'Guardar borrador').click();
+  await button(page, 'Enviar a firma').click();
+  await button(page, 'Enviar').click();
+
+  const signerPage = await context.newPage();
+  for (const worker of crew) {
+    await signerPage.goto(await mailedLink(server.inbox, worker));
+    expect((await admin.get(new URL(page.url()).pathname)).state).toBe('pending_signatures');
+    await expect(text(signerPage, 'Hacer un simulacro')).toBeVisible();
+    await drawSignature(signerPage);
+    await signerPage.getByRole('checkbox').check();
+    if (worker === crew[0]) {
+      await fill(signerPage, { RUT: '11.111.111-1' });
+      await button(signerPage, 'Firmar').click();
+      await expect(text(signerPage, /^El RUT no coincide/)).toBeVisible();
+      await inspect(signerPage, 'sign-page');
+    }
+    await fill(signerPage, { RUT: worker.rut });
+    await button(signerPage, 'Firmar').click();
+    await expect(text(signerPage, 'Firma registrada')).toBeVisible();
+  }
+  await signerPage.goto(signerPage.url());
+  await expect(signerPage.getByRole('heading')).toHaveText('Ya firmado');
+  await expect(signerPage.locator('canvas')).toHaveCount(0);
+
+  await page.reload();
+  const { bytes } = await downloadFrom(button(page, 'Compartir'));
+  await inspect(page, 'minutes', bytes);
+  expect([verifySeal(bytes), await pdfImageCount(bytes)]).toEqual([true, 3]);
+});
+
+test('check 9: a training recorded and signed in airplane mode shows as pending, and syncs into its sealed sheet', async ({
+  page,
+  context,
+  admin,
+  company,
+}) => {
+  const [ines, jose, raul] = await createCrew(admin, company);
+  await openAs(page, admin, company, '/training-sessions');
+  await expect(text(page, 'Registre una charla')).toBeVisible();
+  await context.setOffline(true);
+  await button(page, 'Nueva capacitación').click();
+  await fill(page, { Tema: 'Bloqueo de energías', 'Duración en horas': '0,5' });
+  await button(page, 'Asistentes').click();
+  await field(dialog(page), 'Cargo').selectOption('Operadora');
+  await page.getByRole('checkbox', { name: 'Todas (3)' }).click();
+  await inspect(page, 'crew');
+  await button(page, 'Listo: 3 personas').click();
+  await button(page, 'Guardar').click();
+  await expect(text(page, /^Por enviar$/)).toBeVisible();
+  await passThePhone(page, [ines.name, raul.name]);
+  await inspect(page, 'training');
+  await button(page, 'Cerrar lista').click();
+  await expect(text(page, `Quedarán como ausentes: ${jose.name}.`)).toBeVisible();
+  await button(page, 'Cerrar y sellar').click();
+  expect((await admin.get('/training-sessions')).items).toEqual([]);
+
+  await context.setOffline(false);
+  const { bytes } = await downloadFrom(button(page, 'Compartir'));
+  await expect(text(page, /^Por enviar$/)).toBeHidden();
+  await inspect(page, 'training-sealed', bytes);
+  expect((await admin.get('/training-sessions')).items).toMatchObject([
+    { state: 'signed', hours: 0.5, absentIds: [jose.id] },
+  ]);
+});
+
+test("a kit goes to a crew with their last sizes, a link is shown as a QR code, and a worker's page lists it all", async ({
+  page,
+  admin,
+  company,
+}) => {
+  const [ines, jose] = await createCrew(admin, company, 2);
+  await signOnDevice(
+    admin,
+    company,
+    'ppe_delivery',
+    await createDelivery(admin, ines, { deliveredAt: '2026-01-05T15:00:00Z' }),
+  );
+  await openAs(page, admin, company, '/ppe-deliveries');
+  await expect(text(page, '1 elemento por reponer')).toBeVisible();
+  await button(page, 'Nueva entrega').click();
+  await button(page, 'Personas').click();
+  await page.getByRole('checkbox', { name: 'Todas (2)' }).click();
+  await button(page, 'Listo: 2 personas').click();
+  await page.getByRole('checkbox', { name: 'Guantes' }).click();
+  await expect(field(page, `Talla de Guantes para ${ines.name}`)).toHaveValue('M');
+  await fill(page, { [`Talla de Guantes para ${jose.name}`]: 'XL' });
+  await inspect(page, 'delivery-form');
+  await button(page, 'Guardar').click();
+  await passThePhone(page, [ines.name]);
+  await waitUntilSent(page);
+  await inspect(page, 'ppe');
+
+  await page.goto('/signature-requests');
+  await page.getByRole('link', { name: jose.name }).click();
+  await expect(text(page, /Talla: XL/)).toBeVisible();
+  await chooseFromMenu(page, 'Código QR o enlace', 'Pedir la firma');
+  expect(await (await fetch(await text(page, /\/sign\//).innerText())).text()).toContain(jose.name);
+  await inspect(page, 'qr');
+  await page.goto(`/workers/${ines.id}`);
+  await expect(page.getByRole('link', { name: /Guantes.*PDF EPP-/ })).toHaveCount(2);
+  await inspect(page, 'worker');
+});
