@@ -25,6 +25,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Folder from 'lucide-react-native/icons/folder';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
@@ -72,6 +73,7 @@ export const icons = {
   finding: Flag,
   folder: Folder,
   gallery: Image,
+  grip: GripVertical,
   hide: EyeOff,
   history: History,
   home: House,

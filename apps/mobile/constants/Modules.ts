@@ -44,6 +44,14 @@ export const appModules: AppModule[] = [
     tab: true,
   },
   {
+    route: 'iper-matrices',
+    href: '/iper-matrices',
+    label: 'Matrices IPER',
+    icon: 'table',
+    group: 'Prevención',
+    permission: 'iper.read',
+  },
+  {
     route: 'committees',
     href: '/committees',
     label: 'Comités',

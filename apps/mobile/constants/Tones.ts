@@ -1,4 +1,4 @@
-import type { AuditState, FindingState, MeetingState, Result, Severity, SigningState } from '@treile/domain';
+import type { AuditState, FindingState, MeetingState, Result, RiskLevel, Severity, SigningState } from '@treile/domain';
 import type { Tone } from './Colors';
 
 export const resultTones: Record<Result, Tone> = { complies: 'success', fails: 'danger', na: 'neutral' };
@@ -18,3 +18,10 @@ export const signingTones: Record<SigningState, Tone> = {
   signed: 'success',
 };
 export const meetingTones: Record<MeetingState, Tone> = { scheduled: 'info', held: 'success', cancelled: 'neutral' };
+
+export const levelTones: Record<RiskLevel, Tone> = {
+  intolerable: 'danger',
+  important: 'caution',
+  moderate: 'warning',
+  tolerable: 'success',
+};

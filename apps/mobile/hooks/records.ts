@@ -52,10 +52,16 @@ export function useRead<Reply>(
   });
 }
 
-export async function fetchRecord<C extends Collection>(collection: C, id: string): Promise<RecordTypes[C]> {
+type Download<C extends Collection> = (id: string) => Promise<RecordTypes[C]>;
+
+export async function fetchRecord<C extends Collection>(
+  collection: C,
+  id: string,
+  download?: Download<C>,
+): Promise<RecordTypes[C]> {
   const asked = asking();
   try {
-    const record = await api.get<RecordTypes[C]>(`/${collection}/${encodeURIComponent(id)}`);
+    const record = await (download?.(id) ?? api.get<RecordTypes[C]>(`/${collection}/${encodeURIComponent(id)}`));
     await keepRead(asked, collection, id, record);
     return record;
   } catch (error) {
@@ -72,13 +78,14 @@ export function useRecord<C extends Collection>(
   collection: C,
   id: string,
   awaiting?: (record: RecordTypes[C]) => boolean,
+  download?: Download<C>,
 ): LoadedRecord<RecordTypes[C]> {
   const focused = useIsFocused();
   const local = useRecords((state) => recordIn(state, collection, id));
   const kept = useRecords((state) => state.kept[collection]?.[id]) as RecordTypes[C] | undefined;
   const query = useQuery({
     queryKey: [collection, id],
-    queryFn: () => fetchRecord(collection, id),
+    queryFn: () => fetchRecord(collection, id, download),
     // The server has not heard of a record that exists only in the queue.
     enabled: kept !== undefined || local === undefined,
     subscribed: focused,

@@ -11,7 +11,7 @@ import {
 } from '@treile/domain';
 import { enqueue, type WriteTarget } from '@/services/queue/enqueue';
 import { saveOnline } from '@/services/saveOnline';
-import { sendNow } from '@/services/queue/sender';
+import { sendFirst } from '@/services/queue/sender';
 import { collectionOf } from '@/services/writes/signables';
 import { partiesIn, useCompanyId } from './companies';
 import { useList, type Filters, type ListRules, type LoadedList } from './lists';
@@ -69,6 +69,6 @@ export async function stepOnline(
   { kind, record }: Signing,
   step: 'send' | 'withdraw' | 'versions',
 ): Promise<SignableRecord> {
-  await sendNow();
+  await sendFirst(record.id);
   return saveOnline(collectionOf(kind), 'post', `/${collectionOf(kind)}/${record.id}/${step}`);
 }

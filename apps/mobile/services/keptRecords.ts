@@ -1,4 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { involves, useQueue } from '@/stores/queue';
 import { useRecords, type Changes, type Collection, type Records } from '@/stores/records';
 import { currentUserId } from '@/stores/session';
@@ -10,6 +11,8 @@ type AnyRecord = { id: string; companyId?: string | null };
 /** One collection as the device stores it. */
 interface Shelf {
   format: 1;
+  /** Changes with every write, and is also stored alone, to tell cheaply whether another tab has written. */
+  stamp: string;
   records: Record<string, AnyRecord>;
   /** When the server last took a write to each record, for as long as an older read could still arrive. */
   writtenAt: Record<string, number>;
@@ -28,6 +31,7 @@ let shelves: Partial<Record<Collection, Shelf>> = {};
 const unstored = new Set<Collection>();
 
 export const recordsFolder = (userId: string): string => `${userId}/records`;
+const stampFile = (userId: string, collection: Collection): string => `${userId}/stamps/${collection}`;
 
 export function asking(): Asking {
   return { userId: currentUserId(), at: Date.now() };
@@ -35,8 +39,12 @@ export function asking(): Asking {
 
 async function readShelf(userId: string, collection: Collection): Promise<Shelf> {
   const inMemory = shelves[collection];
-  if (inMemory && unstored.has(collection)) return inMemory;
-  const empty: Shelf = { format: 1, records: {}, writtenAt: {} };
+  if (
+    inMemory &&
+    (unstored.has(collection) || inMemory.stamp === (await deviceFiles.readText(stampFile(userId, collection))))
+  )
+    return inMemory;
+  const empty: Shelf = { format: 1, stamp: '', records: {}, writtenAt: {} };
   // These are copies of the server's records, so an unreadable file is simply downloaded again.
   return deviceFiles
     .readText(`${recordsFolder(userId)}/${collection}`)
@@ -77,10 +85,14 @@ function restock(
       change(shelf, collection);
       changed[collection] = shelf;
       if (replaceEqualDeep(stored, shelf) === stored && !unstored.has(collection)) continue;
-      await deviceFiles.write(`${recordsFolder(userId)}/${collection}`, JSON.stringify(shelf)).then(
-        () => unstored.delete(collection),
-        () => unstored.add(collection),
-      );
+      shelf.stamp = randomUUID();
+      await deviceFiles
+        .write(stampFile(userId, collection), shelf.stamp)
+        .then(() => deviceFiles.write(`${recordsFolder(userId)}/${collection}`, JSON.stringify(shelf)))
+        .then(
+          () => unstored.delete(collection),
+          () => unstored.add(collection),
+        );
       tabs.announce('records');
     }
     if (userId === currentUserId()) show(changed);

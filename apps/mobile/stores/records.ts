@@ -7,12 +7,15 @@ import type {
   Finding,
   InspectionSchedule,
   Instant,
+  IperMatrix,
+  IperVersion,
   LibraryDocument,
   Meeting,
   Minutes,
   Person,
   PpeDelivery,
   PpeItem,
+  Suggestions,
   TrainingSession,
   Worker,
 } from '@treile/domain';
@@ -28,6 +31,9 @@ export interface RecordTypes {
   documents: LibraryDocument;
   findings: Finding;
   'inspection-schedules': InspectionSchedule;
+  'iper-matrices': IperMatrix;
+  'iper-suggestions': Suggestions;
+  'iper-versions': IperVersion;
   meetings: Meeting;
   minutes: Minutes;
   'ppe-deliveries': PpeDelivery;

@@ -1,5 +1,7 @@
 import { array, number, object, type InferType } from 'yup';
 import { field } from './fields';
+import { riskFieldLabels } from './iper/row';
+import { scaleLabels } from './iper/scoring';
 import { limits } from './limits';
 
 /** What each import can read from a file's columns. */
@@ -18,6 +20,7 @@ export const importFields = {
     hiredOn: 'Fecha de ingreso',
   },
   checklist: { section: 'Sección', text: 'Qué se verifica', reference: 'Referencia' },
+  iper: riskFieldLabels,
 } as const;
 export type ImportKind = keyof typeof importFields;
 
@@ -34,7 +37,8 @@ const mappingSchema = object({
     .default(undefined)
     .optional(),
   dateOrder: field.choice({ dmy: true, mdy: true }),
-  /** For new workers whose row names no site. */
+  scale: field.choice(scaleLabels),
+  /** For a matrix, and for new workers whose row names no site. */
   siteId: field.id().nullable(),
   /** For the record that the import creates. */
   name: field.text(),

@@ -15,6 +15,7 @@ const table = {
   account: { use: everyone },
   companies: { read: everyone, readAll: staff, edit: prevention },
   audits: { read: staff, edit: prevention, sign: prevention },
+  iper: { read: staff, edit: prevention },
   findings: { read: everyone, readAll: staff, workOnOwn: everyone, edit: prevention },
   users: { edit: ['admin'] },
   workers: { read: staff, edit: staff },

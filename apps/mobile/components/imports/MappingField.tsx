@@ -1,4 +1,11 @@
-import { abridge, importFields, type ImportKind, type ImportMapping, type ImportPreview } from '@treile/domain';
+import {
+  abridge,
+  importFields,
+  scaleLabels,
+  type ImportKind,
+  type ImportMapping,
+  type ImportPreview,
+} from '@treile/domain';
 import type { ReactElement } from 'react';
 import { optionsOf } from '@/components/ui/options';
 import { SelectField } from '@/components/ui/SelectField';
@@ -19,6 +26,7 @@ interface MappingFieldProps extends MappingProps {
 
 const settings: Record<string, { label: string; options: Record<string, string> }> = {
   dateOrder: { label: 'Orden de las fechas', options: { dmy: 'Día, mes, año', mdy: 'Mes, día, año' } },
+  scale: { label: 'Escala', options: scaleLabels },
 };
 
 const NONE = 'none';

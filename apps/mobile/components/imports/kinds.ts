@@ -1,4 +1,4 @@
-import { dotted, formatDay, type ImportKind, type ImportResult } from '@treile/domain';
+import { dotted, formatDay, levelLabels, type ImportKind, type ImportResult, type RiskLevel } from '@treile/domain';
 import type { Href } from 'expo-router';
 
 type Values = Record<string, string | undefined>;
@@ -28,6 +28,22 @@ export const importKinds: Record<ImportKind, KindWording> = {
       detail: dotted(rut, position, site, hiredOn && `Ingreso: ${formatDay(hiredOn)}`),
     }),
     resultAt: () => '/workers',
+  },
+  iper: {
+    title: 'Importar matriz IPER',
+    hint: 'Puede tener portada, títulos y celdas combinadas.',
+    parent: '/iper-matrices',
+    nameLabel: 'Nombre de la matriz',
+    noSite: 'Toda la empresa',
+    settings: ['scale'],
+    describe: ({ process, task, hazard, risk, probability, consequence, level }) => ({
+      title: `${hazard}: ${risk}`,
+      detail: dotted(
+        `${probability} × ${consequence}, ${levelLabels[level as RiskLevel].toLowerCase()}`,
+        `${process} › ${task}`,
+      ),
+    }),
+    resultAt: ({ recordId }) => `/iper-matrices/${recordId}`,
   },
   checklist: {
     title: 'Importar lista de verificación',

@@ -2,7 +2,7 @@ import type { TimelineEntry } from '@treile/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { Button, type Actions } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Waiting } from '@/components/ui/Waiting';
 import { useNames } from '@/hooks/companies';
@@ -10,12 +10,13 @@ import { usePages } from '@/hooks/lists';
 import { useHasUnsentWork } from '@/hooks/sync';
 import { TimelineItem } from './TimelineItem';
 
-interface TimelineProps {
+export interface TimelineProps {
   entityId: string;
+  actionFor?: (entry: TimelineEntry) => Actions[number];
 }
 
 /** A record's history as sentences, newest first. */
-export function Timeline({ entityId }: TimelineProps): ReactElement {
+export function Timeline({ entityId, actionFor }: TimelineProps): ReactElement {
   const entries = usePages<TimelineEntry>('/timeline', { entityId, sort: '-seq', limit: '20' });
   const unsent = useHasUnsentWork(entityId);
   const nameOf = useNames();
@@ -31,7 +32,13 @@ export function Timeline({ entityId }: TimelineProps): ReactElement {
       {items.length > 0 && (
         <View role="list">
           {items.map((entry, index) => (
-            <TimelineItem key={entry.id} entry={entry} nameOf={nameOf} last={index === items.length - 1} />
+            <TimelineItem
+              key={entry.id}
+              entry={entry}
+              action={actionFor?.(entry)}
+              nameOf={nameOf}
+              last={index === items.length - 1}
+            />
           ))}
         </View>
       )}

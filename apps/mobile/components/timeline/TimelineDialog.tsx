@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
-import { Timeline } from './Timeline';
+import { Timeline, type TimelineProps } from './Timeline';
 
-interface TimelineDialogProps {
-  entityId: string;
+interface TimelineDialogProps extends TimelineProps {
   onClose: () => void;
 }
 
-export function TimelineDialog({ entityId, onClose }: TimelineDialogProps): ReactElement {
+export function TimelineDialog({ onClose, ...timeline }: TimelineDialogProps): ReactElement {
   return (
     <Dialog title="Historial" onClose={onClose}>
-      <Timeline entityId={entityId} />
+      <Timeline {...timeline} />
     </Dialog>
   );
 }

@@ -2,7 +2,7 @@ import { describeEntry, dotted, formatInstant, type NameLookup, type TimelineEnt
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { Button, type Actions } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { useColors } from '@/hooks/appearance';
 
@@ -10,13 +10,14 @@ interface TimelineItemProps {
   entry: TimelineEntry;
   nameOf: NameLookup;
   last: boolean;
+  action?: Actions[number];
 }
 
 const DETAILS_SHOWN = 4;
 /** Past this, the entry was made offline, and both times matter as evidence. */
 const NOTABLE_DELAY_MS = 120_000;
 
-export function TimelineItem({ entry, nameOf, last }: TimelineItemProps): ReactElement {
+export function TimelineItem({ entry, nameOf, last, action }: TimelineItemProps): ReactElement {
   const { primary, border } = useColors();
   const [whole, setWhole] = useState(false);
   const { sentence, details } = describeEntry(entry, nameOf);
@@ -46,6 +47,7 @@ export function TimelineItem({ entry, nameOf, last }: TimelineItemProps): ReactE
             style={styles.more}
           />
         )}
+        {action && <Button {...action} kind="plain" style={styles.more} />}
       </Column>
     </View>
   );

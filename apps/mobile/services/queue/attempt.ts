@@ -66,13 +66,18 @@ export async function attempt(write: QueuedWrite, signal: AbortSignal): Promise<
       method: kind.method,
       url: kind.path(write),
       data: write.body,
-      headers: { ...headers, [apiHeaders.idempotencyKey]: write.id, [apiHeaders.deviceTime]: write.madeAt },
+      headers: {
+        ...headers,
+        [apiHeaders.idempotencyKey]: write.id,
+        [apiHeaders.deviceTime]: write.madeAt,
+        ...(kind.skipsReply && { prefer: 'return=minimal' }),
+      },
       signal,
     });
     // The write's effects on other records are kept too, since the signal may drop before those are read again.
     const effects = layOver(useRecords.getState().kept, {}, write);
     const answered = { ...effects[kind.collection], [record.id]: record.deleted ? null : record };
-    await keepWritten(write.userId, { ...effects, [kind.collection]: answered });
+    await keepWritten(write.userId, kind.skipsReply ? effects : { ...effects, [kind.collection]: answered });
     await retire(write);
   } catch (error) {
     if (!isRefusal(error)) throw error;

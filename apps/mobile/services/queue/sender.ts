@@ -1,5 +1,7 @@
+import { useConnection } from '@/stores/connection';
 import { useQueue, type QueuedWrite } from '@/stores/queue';
 import { currentUserId } from '@/stores/session';
+import { Failure, Unreachable } from '../errors';
 import { refreshReads } from '../queryClient';
 import { noteSync } from '../session';
 import { tabs } from '../tabs';
@@ -64,6 +66,15 @@ export function sendNow(): Promise<void> {
     waitingTurn = undefined;
     return drain();
   }));
+}
+
+/** For a step on the server that must see all of a record's waiting work. */
+export async function sendFirst(recordId: string): Promise<void> {
+  await sendNow();
+  if (!useQueue.getState().writes.some((write) => write.recordId === recordId)) return;
+  throw useConnection.getState().online
+    ? new Failure('Este registro tiene cambios sin enviar. Revíselos en Sincronización.')
+    : new Unreachable();
 }
 
 /** An edit that can wait to merge does not cut a backoff short. */

@@ -1,6 +1,7 @@
 import type { QueuedWrite } from '@/stores/queue';
 import { auditWrites } from './audits';
 import { findingWrites } from './findings';
+import { iperWrites } from './iper';
 import type { WriteKind } from './kind';
 import { signableWrites } from './signables';
 import { workforceWrites } from './workforce';
@@ -9,6 +10,7 @@ import { workforceWrites } from './workforce';
 export const writeKinds = {
   ...auditWrites,
   ...findingWrites,
+  ...iperWrites,
   ...signableWrites,
   ...workforceWrites,
 };

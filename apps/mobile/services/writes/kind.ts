@@ -27,6 +27,8 @@ export interface WriteKind<Body = unknown> {
   describe(body: Body): string;
   /** What the user typed, shown beside a refusal so that it can be copied. */
   quote?(body: Body): string | undefined;
+  /** The record is too large to be sent back after every edit, so the write's own effect is kept. */
+  skipsReply?: boolean;
   /** It makes its record, so later writes to that record are discarded with it. */
   creates?: boolean;
   /** It holds a signature, which correcting an earlier write would void. */

@@ -14,6 +14,7 @@ import { health } from './health/routes';
 import { imports } from './imports/routes';
 import { inspectionSchedules } from './inspection-schedules/routes';
 import { invites } from './invites/routes';
+import { iperMatrices } from './iper-matrices/routes';
 import type { ApiModule } from './module';
 import { ppeCatalogue } from './ppe/catalogue';
 import { ppeDeliveries } from './ppe/deliveries';
@@ -42,6 +43,7 @@ export const modules: ApiModule[] = [
   imports,
   inspectionSchedules,
   invites,
+  iperMatrices,
   ppeCatalogue,
   ppeDeliveries,
   proofs,

@@ -123,6 +123,7 @@ export function write<Schema extends AnyObjectSchema>(
           act,
         );
       });
+      if (request.get('prefer') === 'return=minimal') return { id };
       return route.reply(call, { id }).catch(ifNotFound({ id, deleted: true }));
     },
   };

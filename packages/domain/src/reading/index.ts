@@ -5,3 +5,4 @@ export { parseDay } from './days';
 export { findHeader, HEADER_SEARCH_ROWS } from './header';
 export { interpret, readers, TOO_MANY_ROWS } from './interpret';
 export type { RosterRow } from './roster';
+export type { MatrixRow } from './matrix';

@@ -5,10 +5,14 @@ import { formatNumber } from '../text';
 import { compact, ReadError, tidy, type Sheet } from './cells';
 import { checklistReader } from './checklist';
 import { findHeader, type Header } from './header';
+import { matrixReader } from './matrix';
 import type { RawRow, Reader } from './reader';
 import { rosterReader } from './roster';
 
-export const readers = { workers: rosterReader, checklist: checklistReader } as unknown as Record<ImportKind, Reader>;
+export const readers = { workers: rosterReader, checklist: checklistReader, iper: matrixReader } as unknown as Record<
+  ImportKind,
+  Reader
+>;
 
 export const TOO_MANY_ROWS = `El archivo tiene más de ${formatNumber(limits.importRows)} filas. Divídalo en partes.`;
 
@@ -37,19 +41,18 @@ function chooseColumns(
     if (given?.[name] !== undefined && (given[name] !== null || !readers[kind].columns[name]?.required))
       return [name, given[name]];
     const found = header.candidates[name] ?? [];
-    // Columns with the same content, as under one merged title, are no choice at all. Nor are empty ones.
-    const contents = new Map(
-      found.length > 1
-        ? [...found].reverse().map((column) => [data.map((row) => row[column] ?? '').join(''), column])
-        : [],
+    // A column that adds nothing to an earlier one, as under one merged title, is no choice at all. Nor is an empty one.
+    const distinct = found.filter((column, index) =>
+      [-1, ...found.slice(0, index)].every((earlier) =>
+        data.some((row) => row[column] && row[column] !== row[earlier]),
+      ),
     );
-    contents.delete('');
-    if (contents.size > 1)
+    if (distinct.length > 1)
       questions.push({ about: name, message: `Varias columnas pueden ser «${label}». Elija cuál usar.` });
     if (found.length === 0 && readers[kind].columns[name]?.required) {
       questions.push({ about: name, message: `No se encontró la columna «${label}». Indique cuál es.` });
     }
-    return [name, contents.size > 0 ? Math.min(...contents.values()) : (found[0] ?? null)];
+    return [name, distinct.length > 0 ? Math.min(...distinct) : (found[0] ?? null)];
   });
   return [Object.fromEntries(columns), questions];
 }

@@ -3,6 +3,8 @@ import { committeeWording, meetingWording } from '../committees';
 import { companyWording, siteWording } from '../companies';
 import { documentWording } from '../documents';
 import { findingWording } from '../findings';
+import { matrixWording } from '../iper/matrix';
+import { iperRowWording } from '../iper/row';
 import { scheduleWording } from '../schedules';
 import { trainingWording } from '../signables/training';
 import { userWording } from '../team';
@@ -15,6 +17,8 @@ const wordings = {
   user: userWording,
   invite: { noun: 'la invitación', fields: {} },
   import: { noun: 'la importación', fields: {} },
+  iper_matrix: matrixWording,
+  iper_row: iperRowWording,
   worker: workerWording,
   training_session: trainingWording,
   ppe_item: { noun: 'el elemento', fields: { name: 'Nombre' } },
@@ -44,16 +48,21 @@ const sharedSentences: Record<string, (noun: string, data: TimelineData) => stri
   signature_taken: (_noun, { signerName }) => `tomó en su equipo la firma de ${String(signerName)}`,
   link_sent: (_noun, { signerName }) => `pidió por enlace la firma de ${String(signerName)}`,
   declined: (_noun, { reason }) => `no quiso firmar: ${String(reason)}`,
+  moved: (noun) => `movió ${noun}`,
   sent: (noun) => `envió a firma ${noun}`,
   recalled: (noun) => `devolvió ${noun} a borrador, y anuló sus enlaces y firmas`,
   sealed: (_noun, data) => `selló el PDF con el folio ${String(data.folio)}`,
   versioned: (_noun, data) => `creó la versión ${String(data.version)}`,
 };
 
-function describeChanges({ fields }: TimelineWording, { before, after }: TimelineData, nameOf: NameLookup): string[] {
+export function describeChanges(
+  { fields }: TimelineWording,
+  { before, after }: TimelineData,
+  nameOf: NameLookup,
+): string[] {
   if (!before || !after) return [];
   return Object.entries(fields)
-    .filter(([name]) => name in after)
+    .filter(([name]) => name in after && after[name] !== before[name])
     .map(([name, wording]) => {
       const { label, show }: FieldWording = typeof wording === 'string' ? { label: wording, show: String } : wording;
       const shown = (value: unknown): string => ((value ?? '') === '' ? 'sin dato' : show(String(value), nameOf));

@@ -9,11 +9,16 @@ import { problems } from '../../services/problem';
 import { createRecord, findOwned, pick } from '../../services/records';
 import { checklistImporter } from '../checklist-templates/importer';
 import { findCompany } from '../companies/queries';
+import { matrixImporter } from '../iper-matrices/matrices';
 import type { ApiModule } from '../module';
 import { rosterImporter } from '../workers/importer';
 import type { Importer } from './importer';
 
-const importers: Record<ImportKind, Importer> = { workers: rosterImporter, checklist: checklistImporter };
+const importers: Record<ImportKind, Importer> = {
+  workers: rosterImporter,
+  checklist: checklistImporter,
+  iper: matrixImporter,
+};
 
 async function readFile(call: Call, { kind, companyId, fileKey, mapping }: ImportInput): Promise<ImportPreview> {
   if (!can(call.user.role, importers[kind].permission)) throw problems.forbidden();

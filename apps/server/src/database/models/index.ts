@@ -6,6 +6,7 @@ export * from './companies';
 export * from './documents';
 export * from './files';
 export * from './findings';
+export * from './iper';
 export * from './proofs';
 export * from './signables';
 export * from './timeline';

@@ -1,4 +1,4 @@
-/* global document, ResizeObserver, SignaturePad */
+/* global SignaturePad */
 const form = document.getElementById('answer');
 const canvas = form.querySelector('canvas');
 const field = form.elements.signature;

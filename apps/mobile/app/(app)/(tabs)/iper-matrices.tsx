@@ -1,0 +1,1 @@
+export { MatricesScreen as default } from '@/components/iper/MatricesScreen';
