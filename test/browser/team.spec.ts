@@ -65,7 +65,12 @@ test('a committee member starts on a screen of their own, with only their module
   await createFinding(admin, company, { ownerId: member.user.id, note: 'Reponer baranda' });
   await openAs(page, member, company);
   await expect(page.getByRole('link', { name: 'Reponer baranda' })).toBeVisible();
-  await expect(page.getByRole('navigation').getByRole('link')).toHaveText(['Hallazgos', 'Comités', 'Documentos']);
+  await expect(page.getByRole('navigation').getByRole('link')).toHaveText([
+    'Hallazgos',
+    'Alertas',
+    'Comités',
+    'Documentos',
+  ]);
 });
 
 test('a roster is previewed with its problems, fixed, imported and searched', async ({ page, admin, company }) => {

@@ -6,6 +6,7 @@ import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { makeTestSeal } from '../../dev/seal';
 import { prepareInstallation, type Installation, type InstallationOptions } from './installation';
+import { freePort } from './ports';
 import { until } from './until';
 
 export interface ProductionServer extends Installation {
@@ -60,4 +61,9 @@ export async function startProductionServer(given: InstallationOptions = {}): Pr
     kill: () => end('SIGKILL'),
     stop: () => end('SIGTERM').finally(remove),
   };
+}
+
+/** A second process on the same database, files and mail server. */
+export async function startBeside(first: Installation): Promise<ProductionServer> {
+  return startProductionServer({ ...first, env: { ...first.env, PORT: String(await freePort()) } });
 }

@@ -146,5 +146,7 @@ export async function submitLink(
 }
 
 export async function sealedPdf(account: Account, path: string): Promise<Buffer> {
-  return account.download(await until('the sealed PDF', async () => (await account.get(path)).pdfKey));
+  return account.download(
+    await until('the sealed PDF', () => account.get(path).then((record) => record.pdfKey ?? record.oirlPdfKey)),
+  );
 }

@@ -44,6 +44,23 @@ export const appModules: AppModule[] = [
     tab: true,
   },
   {
+    route: 'alerts',
+    href: '/alerts',
+    label: 'Alertas',
+    icon: 'alert',
+    group: 'Terreno',
+    permission: 'alerts.follow',
+    tab: true,
+  },
+  {
+    route: 'accidents',
+    href: '/accidents',
+    label: 'Accidentes',
+    icon: 'accident',
+    group: 'Terreno',
+    permission: 'investigations.read',
+  },
+  {
     route: 'iper-matrices',
     href: '/iper-matrices',
     label: 'Matrices IPER',

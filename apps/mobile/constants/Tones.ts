@@ -1,4 +1,14 @@
-import type { AuditState, FindingState, MeetingState, Result, RiskLevel, Severity, SigningState } from '@treile/domain';
+import type {
+  AccidentState,
+  AlertState,
+  AuditState,
+  FindingState,
+  MeetingState,
+  Result,
+  RiskLevel,
+  Severity,
+  SigningState,
+} from '@treile/domain';
 import type { Tone } from './Colors';
 
 export const resultTones: Record<Result, Tone> = { complies: 'success', fails: 'danger', na: 'neutral' };
@@ -24,4 +34,16 @@ export const levelTones: Record<RiskLevel, Tone> = {
   important: 'caution',
   moderate: 'warning',
   tolerable: 'success',
+};
+
+export const alertStateTones: Record<AlertState, Tone> = {
+  open: 'danger',
+  acknowledged: 'warning',
+  in_progress: 'info',
+  resolved: 'success',
+};
+export const accidentStateTones: Record<AccidentState, Tone> = {
+  reported: 'warning',
+  investigating: 'info',
+  closed: 'success',
 };

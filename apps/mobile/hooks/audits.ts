@@ -4,6 +4,7 @@ import {
   dotted,
   findingIdFor,
   fold,
+  USUAL_DAYS_TO_FIX,
   type Answer,
   type AnswerEdit,
   type Audit,
@@ -107,14 +108,12 @@ export function changeAnswer(
   });
 }
 
-const DEFAULT_DAYS_TO_FIX = 7;
-
 /** One tap is a whole answer: a failing one raises its finding with defaults that the auditor can then change. */
 export function setResult(auditId: string, itemId: string, result: Result): Promise<void> {
   return changeAnswer(auditId, itemId, (answer, { rootId, auditorId }) => {
     if (result !== 'fails') return { result };
     const ownerId = currentUserId() ?? auditorId;
-    const dueDate = addDays(today(), DEFAULT_DAYS_TO_FIX);
+    const dueDate = addDays(today(), USUAL_DAYS_TO_FIX);
     return {
       result,
       finding: answer?.finding ?? { id: findingIdFor(rootId, itemId), severity: 'medium', ownerId, dueDate },

@@ -7,13 +7,18 @@ import {
   type CommentInput,
   type Finding,
   type FindingEdit,
+  type FindingInput,
 } from '@treile/domain';
+import { randomUUID } from 'expo-crypto';
 import { today } from '@/services/clock';
+import { confirm } from '@/services/confirm';
 import { enqueue, type WriteTarget } from '@/services/queue/enqueue';
+import { sendFirst } from '@/services/queue/sender';
 import { saveOnline } from '@/services/saveOnline';
 import { useRecords } from '@/stores/records';
 import { useCompanyId } from './companies';
 import { useList, type Filters, type ListRules, type LoadedList } from './lists';
+import { goBack } from './navigation';
 
 const CLOSED_RANK = 1_000_000;
 
@@ -38,12 +43,25 @@ export function useFindings(filters: Filters): LoadedList<Finding> {
 }
 
 /** A finding that exists only on this device goes after the record that raises it. */
-function target({ id, description, sourceId }: Finding): WriteTarget {
+function target({ id, description, sourceId }: Pick<Finding, 'id' | 'description' | 'sourceId'>): WriteTarget {
   return {
     recordId: id,
     label: abridge(description, 120),
     dependsOn: useRecords.getState().kept.findings?.[id] ? [] : [sourceId],
   };
+}
+
+export function raiseFinding(input: FindingInput): Promise<void> {
+  const finding = { ...input, id: randomUUID() };
+  return enqueue('finding.raise', target(finding), finding);
+}
+
+export async function withdrawAction({ id, sourceId }: Finding): Promise<void> {
+  const message = 'Sale de la investigación y de los hallazgos. Queda registrado.';
+  if (!(await confirm({ title: '¿Retirar esta medida?', message, accept: 'Sí, retirar', destructive: true }))) return;
+  await sendFirst(id);
+  await saveOnline('findings', 'delete', `/findings/${id}`);
+  goBack(`/accidents/${sourceId}`);
 }
 
 export function editFinding(finding: Finding, edit: FindingEdit): Promise<void> {

@@ -1,6 +1,6 @@
-import type { Day } from '@treile/domain';
+import type { Day, Instant } from '@treile/domain';
 import { useSyncExternalStore } from 'react';
-import { today } from '@/services/clock';
+import { now, today } from '@/services/clock';
 
 function everyMinute(check: () => void): () => void {
   const timer = setInterval(check, 60_000);
@@ -10,4 +10,8 @@ function everyMinute(check: () => void): () => void {
 /** Today in Chile. A screen that stays open overnight follows the date. */
 export function useToday(): Day {
   return useSyncExternalStore(everyMinute, today);
+}
+
+export function useMinute(): Instant {
+  return useSyncExternalStore(everyMinute, () => `${now().slice(0, 16)}:59.999Z`);
 }

@@ -1,3 +1,4 @@
+import type { AlertNotice } from '@treile/domain';
 import type { Question } from '@/stores/messages';
 
 /* What a phone and a browser each do their own way. Both files of a pair are checked against the type here. */
@@ -51,3 +52,13 @@ export type Confirm = (question: Question) => Promise<boolean>;
 
 /** Keeps the app able to open with no network, and tells of a new release. Returns what stops it. */
 export type KeepInstalled = (onNewRelease: (open: () => void) => void) => () => void;
+
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface Notifications {
+  permission: () => Promise<NotificationPermission>;
+  ask: () => Promise<void>;
+  show: (notice: AlertNotice) => Promise<void>;
+  /** Also hears of the press that started the app. Returns what stops it. */
+  onOpen: (open: (alertId: string) => void) => () => void;
+}

@@ -15,3 +15,20 @@ export function refreshReads(): Promise<void> {
 export function refreshFieldPack(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [FIELD_PACK_KEY] });
 }
+
+/** Acts at once, and then at most once in each pause, however often it is asked. */
+function paced(pauseMs: number, act: () => Promise<void>): () => void {
+  let state: 'idle' | 'pausing' | 'asked' = 'idle';
+  const run = (): void => {
+    state = 'pausing';
+    void act().finally(() => setTimeout(() => (state === 'asked' ? run() : (state = 'idle')), pauseMs));
+  };
+  return () => (state === 'idle' ? run() : void (state = 'asked'));
+}
+
+const pacedRefreshes = [paced(1000, refreshReads), paced(60_000, refreshFieldPack)];
+
+/** For changes that colleagues make. */
+export function refreshAfterNews(): void {
+  pacedRefreshes.forEach((refresh) => refresh());
+}

@@ -1,4 +1,6 @@
 import type {
+  Accident,
+  Alert,
   Audit,
   ChecklistTemplate,
   Committee,
@@ -17,12 +19,15 @@ import type {
   PpeItem,
   Suggestions,
   TrainingSession,
+  WitnessStatement,
   Worker,
 } from '@treile/domain';
 import { create } from 'zustand';
 
 /** The records that a device keeps, by their path in the API. */
 export interface RecordTypes {
+  accidents: Accident;
+  alerts: Alert;
   audits: Audit;
   'checklist-templates': ChecklistTemplate;
   committees: Committee;
@@ -40,6 +45,7 @@ export interface RecordTypes {
   'ppe-items': PpeItem;
   'training-sessions': TrainingSession;
   users: Person;
+  'witness-statements': WitnessStatement;
   workers: Worker;
 }
 

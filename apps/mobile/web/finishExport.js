@@ -14,6 +14,7 @@ async function finishExport(directory) {
     swDest: join(directory, 'sw.js'),
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(api|verify|sign)([/?]|$)/],
+    importScripts: ['/openAlert.js'],
     skipWaiting: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,

@@ -8,9 +8,11 @@ import express, { type Express, type Request, type RequestHandler } from 'expres
 import type { Runner } from 'graphile-worker';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
+import { unconfirmedNotices } from './api/alerts/notices';
 import { modules } from './api/modules';
 import { connect, migrate } from './database/connection';
 import { apiRouter } from './http/apiRouter';
+import { serveLive } from './http/liveSocket';
 import { publicPages } from './pages/router';
 import type { Catalog, Services } from './services/context';
 import { incomingDir } from './services/files/store';
@@ -87,9 +89,10 @@ export async function startServer(settings: Settings, { webApp, ...parts }: Part
   };
   const http = createServer();
   let runner: Runner | undefined;
+  let stopLive: (() => Promise<void>) | undefined;
 
   async function stop(): Promise<void> {
-    await Promise.all([once(http.close(), 'close'), runner?.stop()]);
+    await Promise.all([once(http.close(), 'close'), runner?.stop(), stopLive?.()]);
     parts.mailer.close();
     await Promise.all([parts.pdf.close(), parts.spreadsheets.close(), db.close()]);
   }
@@ -105,6 +108,7 @@ export async function startServer(settings: Settings, { webApp, ...parts }: Part
       modules.flatMap((module) => module.jobs ?? []),
       modules.flatMap((module) => module.routines ?? []),
     );
+    stopLive = serveLive(http, services, settings.DATABASE_URL, unconfirmedNotices);
     await once(http.listen(settings.PORT, settings.HOST), 'listening').catch(blame('HOST and PORT'));
   } catch (error) {
     await stop();

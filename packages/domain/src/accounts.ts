@@ -13,6 +13,8 @@ export interface Person {
 }
 
 export const notificationLabels = {
+  medical_alerts: 'Aviso de alertas médicas',
+  preventive_alerts: 'Aviso de alertas preventivas',
   assignments: 'Correo cuando me asignan un hallazgo',
   digest: 'Correo diario con mis pendientes',
 } as const;

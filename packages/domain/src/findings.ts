@@ -19,7 +19,7 @@ export type FindingState = keyof typeof findingStateLabels;
 /** How far the work has come. Overdue is never stored: it follows from the date. */
 export type FindingProgress = Exclude<FindingState, 'overdue'>;
 
-export type FindingSource = 'audit' | 'minutes';
+export type FindingSource = 'audit' | 'minutes' | 'alert' | 'investigation';
 
 export interface Finding {
   id: string;
@@ -48,7 +48,7 @@ type FollowUp =
   'progress' | 'state' | 'closedAt' | 'closedBy' | 'closingNote' | 'evidenceKeys' | 'comments' | 'createdAt';
 
 /** A finding as its source states it. `origin` is the place that raised it, the same in every version of the source. */
-export type RaisedFinding = Omit<Finding, FollowUp> & { origin: string };
+export type RaisedFinding = Omit<Finding, FollowUp> & { origin: string; causeNodeId?: string | null };
 
 export const assignmentSchema = object({
   severity: field.choice(severityLabels).required('Elija la gravedad.'),
@@ -56,6 +56,37 @@ export const assignmentSchema = object({
   dueDate: field.day().required('Indique el plazo.'),
 });
 export type Assignment = InferType<typeof assignmentSchema>;
+
+export const USUAL_DAYS_TO_FIX = 7;
+
+export const findingFormSchema = assignmentSchema.shape({
+  description: field.text(limits.noteLength).required('Escriba qué hay que hacer.'),
+  causeNodeId: field.id().nullable().default(null),
+});
+export const findingCreateSchema = findingFormSchema.shape({
+  id: field.id(),
+  sourceType: field.choice({ alert: true, investigation: true }).required(),
+  sourceId: field.id().required(),
+});
+export type FindingInput = InferType<typeof findingCreateSchema>;
+
+/** Only a preventive alert lends its photos: the finding's owner may have no right to see any other's. */
+export function findingFrom(
+  id: string,
+  input: FindingInput,
+  { companyId, siteId, kind, photoKeys }: Pick<Finding, 'companyId' | 'siteId' | 'photoKeys'> & { kind: string },
+  cause = '',
+): RaisedFinding {
+  return {
+    ...input,
+    id,
+    origin: id,
+    companyId,
+    siteId,
+    requirement: cause && `Causa: ${cause}`,
+    photoKeys: kind === 'preventive' ? photoKeys : [],
+  };
+}
 
 export const findingEditSchema = editOf(assignmentSchema).shape({
   state: field.choice({ open: true, in_progress: true }),

@@ -17,6 +17,8 @@ const table = {
   audits: { read: staff, edit: prevention, sign: prevention },
   iper: { read: staff, edit: prevention },
   findings: { read: everyone, readAll: staff, workOnOwn: everyone, edit: prevention },
+  alerts: { follow: everyone, raise: staff, oversee: prevention },
+  investigations: { read: staff, edit: prevention },
   users: { edit: ['admin'] },
   workers: { read: staff, edit: staff },
   committees: { read: everyone, readAll: staff, seat: staff, edit: prevention },

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { SIGNER_RUT } from '../../support/records';
-import { button, dialog, drawSignature, field } from './app';
+import { button, dialog, field } from './app';
+import { signWithRut } from './signing';
 
 export const item = (page: Page, number: number) => page.getByRole('group', { name: `Ítem ${number}`, exact: true });
 export const choice = (page: Page, number: number, name: string) =>
@@ -21,9 +21,6 @@ export async function answer(page: Page, number: number, name: string) {
 
 /** For a user who has not signed before, and is asked for their RUT. */
 export async function signAndClose(page: Page) {
-  await button(page, 'Firmar y cerrar').click();
-  await field(page, 'RUT').fill(SIGNER_RUT);
-  await drawSignature(page);
-  await button(page, 'Firmar').click();
+  await signWithRut(page, 'Firmar y cerrar');
   await expect(button(page, 'Crear nueva versión')).toBeVisible();
 }

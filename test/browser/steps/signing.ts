@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { button, drawSignature, fill, text } from './app';
+import { SIGNER_RUT } from '../../support/records';
+import { button, drawSignature, field, fill, text } from './app';
 import { inspect } from './inspect';
 
 /** Hands the device round, checking that it shows nothing else, and takes it back. */
@@ -21,4 +22,12 @@ export async function passThePhone(page: Page, turns: string[]) {
   await expect(text(page, 'La clave no coincide.')).toBeVisible();
   await fill(page, { 'Clave de 4 dígitos': '2580' });
   await button(page, 'Desbloquear').click();
+}
+
+export async function signWithRut(page: Page, opener: string) {
+  await button(page, opener).click();
+  await field(page, 'RUT').fill(SIGNER_RUT);
+  await drawSignature(page);
+  await button(page, 'Firmar').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 }

@@ -16,7 +16,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useUser } from '@/hooks/account';
 import { useNames } from '@/hooks/companies';
-import { commentOnFinding, editFinding, reopenFinding } from '@/hooks/findings';
+import { commentOnFinding, editFinding, reopenFinding, withdrawAction } from '@/hooks/findings';
 import { useRecord } from '@/hooks/records';
 import { AssignmentDialog } from './AssignmentDialog';
 import { CloseFindingDialog } from './CloseFindingDialog';
@@ -25,6 +25,8 @@ import { SeverityBadge } from './SeverityBadge';
 
 const sources: Record<FindingSource, { label: string; path: string; permission: Permission }> = {
   audit: { label: 'Ver la auditoría', path: '/audits', permission: 'audits.read' },
+  alert: { label: 'Ver la alerta', path: '/alerts', permission: 'alerts.oversee' },
+  investigation: { label: 'Ver el accidente', path: '/accidents', permission: 'investigations.read' },
   minutes: { label: 'Ver el acta', path: '/minutes', permission: 'committees.readAll' },
 };
 
@@ -57,6 +59,14 @@ export function FindingScreen(): ReactElement {
       menu={[
         mayEdit && !closedAt && { label: 'Cambiar asignación', icon: 'edit', onPress: () => setDialog('assign') },
         mayEdit && closedAt !== null && { label: 'Reabrir', icon: 'retry', onPress: () => reopenFinding(finding) },
+        mayEdit &&
+          !closedAt &&
+          finding.sourceType === 'investigation' && {
+            label: 'Retirar la medida',
+            icon: 'delete',
+            destructive: true,
+            onPress: () => withdrawAction(finding),
+          },
         can(user.role, source.permission) && {
           label: source.label,
           icon: 'file',

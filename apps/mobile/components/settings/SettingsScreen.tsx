@@ -2,15 +2,16 @@ import { dotted, notificationLabels, roleLabels, type NotificationKind } from '@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { PermissionNotice } from '@/components/alerts/PermissionNotice';
 import { Screen } from '@/components/shell/Screen';
 import { AppText } from '@/components/ui/AppText';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { LinkCard } from '@/components/ui/LinkCard';
-import { optionsOf } from '@/components/ui/options';
 import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { optionsOf } from '@/components/ui/options';
 import { askToSignOut, saveProfile, useCan, useOrganization, useUser } from '@/hooks/account';
 import { toast } from '@/services/toast';
 import { PasswordDialog } from './PasswordDialog';
@@ -49,6 +50,7 @@ export function SettingsScreen(): ReactElement {
               />
             ))}
           </Card>
+          <PermissionNotice />
         </Section>
         {manages && (
           <Section title="Organización">

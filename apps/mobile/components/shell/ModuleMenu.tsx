@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Section } from '@/components/ui/Section';
 import type { AppModule } from '@/constants/Modules';
+import { useUnattendedAlerts } from '@/hooks/alerts';
 import { openModule } from '@/hooks/navigation';
 import { MenuEntry } from './MenuEntry';
 
@@ -13,6 +14,7 @@ interface ModuleMenuProps {
 
 export function ModuleMenu({ modules, onChoose }: ModuleMenuProps): ReactElement {
   const section = usePathname().split('/', 2).join('/');
+  const unattended = useUnattendedAlerts();
   return (
     <ScrollView role="navigation" contentContainerStyle={styles.menu}>
       {modules.map(({ href, label, icon, group }, index) => (
@@ -26,6 +28,7 @@ export function ModuleMenu({ modules, onChoose }: ModuleMenuProps): ReactElement
             label={label}
             icon={icon}
             current={href === section}
+            unattended={href === '/alerts' ? unattended : 0}
             onPress={() => {
               onChoose?.();
               openModule(href);

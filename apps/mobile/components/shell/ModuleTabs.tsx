@@ -7,13 +7,15 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { appModules } from '@/constants/Modules';
 import { useModules } from '@/hooks/account';
+import { useUnattendedAlerts } from '@/hooks/alerts';
 import { useColors, useDesktop } from '@/hooks/appearance';
 import { useCompanyId } from '@/hooks/companies';
 
 /** Holds every module's first screen. Only a phone shows the bar, with the modules marked as tabs. */
 export function ModuleTabs(): ReactElement {
   const allowed = useModules();
-  const { muted } = useColors();
+  const { muted, onStrong, tones } = useColors();
+  const unattended = useUnattendedAlerts();
   const desktop = useDesktop();
   const { bottom } = useSafeAreaInsets();
   if (!useCompanyId()) return <Redirect href="/companies" />;
@@ -25,6 +27,7 @@ export function ModuleTabs(): ReactElement {
         headerShown: false,
         tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: muted,
+        tabBarBadgeStyle: { backgroundColor: tones.danger.strong, color: onStrong },
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: desktop ? { display: 'none' } : { height: 60 + bottom },
       }}
@@ -37,6 +40,11 @@ export function ModuleTabs(): ReactElement {
               title: module.label,
               ...(!module.tab && { href: null }),
               tabBarAccessibilityLabel: module.label,
+              ...(module.route === 'alerts' &&
+                unattended > 0 && {
+                  tabBarBadge: unattended,
+                  tabBarAccessibilityLabel: `Alertas, ${unattended} sin atender`,
+                }),
               tabBarIcon: ({ color }) => <Icon name={module.icon} size={24} color={color} />,
               tabBarLabel: ({ color, focused }) => (
                 <AppText

@@ -1,6 +1,7 @@
 import { Redirect, Stack, usePathname, useSegments } from 'expo-router';
 import { lazy, Suspense, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IncomingAlert } from '@/components/alerts/IncomingAlert';
 import { HandOverScreen } from '@/components/signing/HandOverScreen';
 import { UserContext } from '@/contexts/UserContext';
 import { useDesktop } from '@/hooks/appearance';
@@ -27,6 +28,7 @@ function Workspace(): ReactElement {
         <Stack screenOptions={{ headerShown: false }} />
         <NewReleaseNotice />
       </View>
+      <IncomingAlert />
       <Suspense>
         <ToastHost />
       </Suspense>

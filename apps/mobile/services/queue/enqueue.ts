@@ -4,7 +4,7 @@ import { currentUserId } from '@/stores/session';
 import { now } from '../clock';
 import { failAsStorageFull, Failure } from '../errors';
 import { fileKeysOf, kindOf, type BodyOf, type WriteName } from '../writes';
-import { sendSoon } from './sender';
+import { sendAhead, sendSoon } from './sender';
 import { storeWrite, withQueue } from './storage';
 
 export interface WriteTarget {
@@ -39,7 +39,7 @@ export async function enqueue<Name extends WriteName>(
 ): Promise<void> {
   const userId = currentUserId();
   if (!userId) throw new Failure('Su sesión terminó. Ingrese nuevamente.');
-  const { schema, merge } = kindOf({ kind });
+  const { schema, merge, urgent } = kindOf({ kind });
   await withQueue(async (writes) => {
     const input: unknown = given instanceof Function ? given() : given;
     // Through JSON, so that what is shown now is what a restart will read.
@@ -64,5 +64,6 @@ export async function enqueue<Name extends WriteName>(
     const merged = mergedInto(last, write);
     await storeWrite(merged ?? write, merged && last).catch(failAsStorageFull);
   });
-  sendSoon(merge ? MERGE_WINDOW_MS : 0);
+  if (urgent) sendAhead();
+  else sendSoon(merge ? MERGE_WINDOW_MS : 0);
 }

@@ -5,6 +5,7 @@ import { Failure, Unreachable } from '../errors';
 import { refreshReads } from '../queryClient';
 import { noteSync } from '../session';
 import { tabs } from '../tabs';
+import { kindOf } from '../writes';
 import { attempt } from './attempt';
 import { markWrite, reloadQueue, withQueue } from './storage';
 
@@ -28,7 +29,8 @@ export function sendable(writes: QueuedWrite[]): QueuedWrite[] {
 
 function freezeNext(): Promise<QueuedWrite | undefined> {
   return withQueue(async (writes) => {
-    const [next] = sendable(writes);
+    const ready = sendable(writes);
+    const next = ready.find((write) => kindOf(write).urgent) ?? ready[0];
     if (!next || next.userId !== currentUserId()) return undefined;
     return next.frozen ? next : markWrite(next, { frozen: true });
   });
@@ -80,6 +82,13 @@ export async function sendFirst(recordId: string): Promise<void> {
 /** An edit that can wait to merge does not cut a backoff short. */
 export function sendSoon(delayMs: number): void {
   if (useQueue.getState().failures === 0 || delayMs === 0) schedule(delayMs);
+}
+
+/** For an urgent write: a slow upload under way gives way to it, and is taken up again afterwards. */
+export function sendAhead(): void {
+  const { writes, sending } = useQueue.getState();
+  if (writes.some((write) => write.id === sending?.writeId && !kindOf(write).urgent)) inFlight?.abort();
+  void sendNow();
 }
 
 /** Drops the request under way and the next retry. The write stays queued. */

@@ -1,10 +1,13 @@
 import {
   closeFindingSchema,
   commentSchema,
+  findingCreateSchema,
   findingEditSchema,
+  findingFrom,
   type CloseFindingInput,
   type CommentInput,
   type FindingEdit,
+  type FindingInput,
   type Instant,
   type RaisedFinding,
 } from '@treile/domain';
@@ -28,7 +31,7 @@ export function restateFindings(
   }
 }
 
-export function commentWrite(collection: 'findings'): WriteKind<CommentInput> {
+export function commentWrite(collection: 'findings' | 'alerts'): WriteKind<CommentInput> {
   return {
     collection,
     method: 'post',
@@ -47,17 +50,43 @@ export function commentWrite(collection: 'findings'): WriteKind<CommentInput> {
   };
 }
 
+const raise: WriteKind<FindingInput> = {
+  collection: 'findings',
+  method: 'post',
+  path: () => '/findings',
+  schema: findingCreateSchema,
+  describe: ({ sourceType }) => (sourceType === 'alert' ? 'Hallazgo nuevo' : 'Medida correctiva'),
+  quote: ({ description }) => description,
+  creates: true,
+  apply(view, { recordId: id, body, madeAt }) {
+    const { sourceId, sourceType: _type, ...action } = body;
+    const accident = view.get('accidents', sourceId);
+    const source = accident ?? view.get('alerts', sourceId);
+    if (!source || view.get('findings', id)) return;
+    const cause = accident?.nodes.find((node) => node.id === body.causeNodeId);
+    restateFindings(view, [], [findingFrom(id, body, source, cause?.text)], madeAt);
+    view.change('alerts', sourceId, () => ({ findingId: id }));
+    view.change('accidents', sourceId, ({ actions }) => ({
+      actions: [...actions.filter((other) => other.id !== id), { ...action, id }],
+    }));
+  },
+};
+
 const edit: WriteKind<FindingEdit> = {
   collection: 'findings',
   method: 'patch',
   path: ({ recordId }) => `/findings/${recordId}`,
   schema: findingEditSchema,
   describe: ({ state }) => (state ? 'Cambio de estado del hallazgo' : 'Asignación del hallazgo'),
-  apply: (view, { recordId, body: { state, ...assignment } }) =>
+  apply(view, { recordId, body: { state, ...assignment } }) {
     view.change('findings', recordId, ({ progress }) => ({
       ...assignment,
       ...(state && progress !== 'closed' && { progress: state }),
-    })),
+    }));
+    view.change('accidents', view.get('findings', recordId)?.sourceId ?? '', ({ actions }) => ({
+      actions: actions.map((action) => (action.id === recordId ? { ...action, ...assignment } : action)),
+    }));
+  },
   merge: (earlier, later) => ({ ...earlier, ...later }),
 };
 
@@ -82,6 +111,7 @@ const close: WriteKind<CloseFindingInput> = {
 };
 
 export const findingWrites = {
+  'finding.raise': raise,
   'finding.edit': edit,
   'finding.comment': commentWrite('findings'),
   'finding.close': close,

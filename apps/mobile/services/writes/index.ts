@@ -1,17 +1,23 @@
 import type { QueuedWrite } from '@/stores/queue';
+import { accidentWrites } from './accidents';
+import { alertWrites } from './alerts';
 import { auditWrites } from './audits';
 import { findingWrites } from './findings';
 import { iperWrites } from './iper';
 import type { WriteKind } from './kind';
 import { signableWrites } from './signables';
+import { witnessWrites } from './witnesses';
 import { workforceWrites } from './workforce';
 
 /** These names are stored on devices: never rename or remove one. */
 export const writeKinds = {
+  ...accidentWrites,
+  ...alertWrites,
   ...auditWrites,
   ...findingWrites,
   ...iperWrites,
   ...signableWrites,
+  ...witnessWrites,
   ...workforceWrites,
 };
 

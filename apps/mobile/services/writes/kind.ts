@@ -31,6 +31,8 @@ export interface WriteKind<Body = unknown> {
   skipsReply?: boolean;
   /** It makes its record, so later writes to that record are discarded with it. */
   creates?: boolean;
+  /** It goes ahead of all other waiting work. */
+  urgent?: boolean;
   /** It holds a signature, which correcting an earlier write would void. */
   signs?: boolean;
   /** Shows the write's effect. It may meet records that already have it, and must then change nothing. */

@@ -9,11 +9,13 @@ import { fileSystemModule } from '../native/fileSystem';
 import { Keychain } from '../native/keychain';
 import { manipulatorModule } from '../native/manipulator';
 import { Network, PhoneFormData } from '../native/network';
+import { NotificationCentre } from '../native/notificationCentre';
 import { ShareSheet } from '../native/shareSheet';
 import { Storage } from '../native/storage';
 import { System } from '../native/system';
 import { WebViews } from '../native/webViews';
 import { AppProcess } from './appProcess';
+import { ScriptedChannel } from './scriptedChannel';
 
 const ROUTES = join(__dirname, '../../app');
 
@@ -34,6 +36,9 @@ export class Phone {
   readonly shareSheet = new ShareSheet();
   readonly webViews = new WebViews();
   readonly system = new System();
+  readonly notifications = new NotificationCentre();
+  readonly push = new ScriptedChannel();
+  readonly backgroundTasks = new Map<string, () => Promise<unknown>>();
   private app?: AppProcess;
   private unmount?: () => void;
 
@@ -66,7 +71,12 @@ export class Phone {
     // Not `renderRouter`, whose fake timers would run the app's timeouts out while the server is still answering.
     const { getMockContext } = jest.requireActual('expo-router/testing-library');
     const { ExpoRoot } = jest.requireActual('expo-router');
-    this.unmount = render(<ExpoRoot context={getMockContext(ROUTES)} location={url} />).unmount;
+    const { PushContext } = jest.requireActual('@/contexts/PushContext');
+    this.unmount = render(
+      <PushContext value={this.push}>
+        <ExpoRoot context={getMockContext(ROUTES)} location={url} />
+      </PushContext>,
+    ).unmount;
   }
 
   /** As the system does it: the app gets no chance to save anything. */
@@ -81,13 +91,21 @@ export class Phone {
     return {
       '@react-native-async-storage/async-storage': this.storage.module(app),
       '@react-native-community/datetimepicker': datePickerModule,
+      'expo-background-task': {
+        BackgroundTaskResult: { Success: 1, Failed: 2 },
+        registerTaskAsync: async () => undefined,
+      },
       'expo-crypto': { randomUUID, getRandomValues },
       'expo-file-system': fileSystemModule(app, this.disk),
       'expo-image-manipulator': manipulatorModule(app, this.disk),
       'expo-image-picker': this.camera.module(app),
       'expo-network': this.network.module(app),
+      'expo-notifications': this.notifications.module(app),
       'expo-secure-store': this.keychain.module(app),
       'expo-sharing': this.shareSheet.module(app),
+      'expo-task-manager': {
+        defineTask: (name: string, run: () => Promise<unknown>) => this.backgroundTasks.set(name, run),
+      },
       'react-native-webview': this.webViews.module(),
     };
   }

@@ -1,3 +1,6 @@
+import { accidents } from './accidents/routes';
+import { witnessStatements } from './accidents/witnesses';
+import { alerts } from './alerts/routes';
 import { audits } from './audits/routes';
 import { auth } from './auth/routes';
 import { checklistTemplates } from './checklist-templates/routes';
@@ -27,6 +30,9 @@ import { users } from './users/routes';
 import { workers } from './workers/routes';
 
 export const modules: ApiModule[] = [
+  accidents,
+  witnessStatements,
+  alerts,
   audits,
   auth,
   checklistTemplates,

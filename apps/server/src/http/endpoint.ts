@@ -111,7 +111,8 @@ export function write<Schema extends AnyObjectSchema>(
       await readBody(request, response);
       const args = argumentsOf(request, route.schema);
       const deviceTime = request.get(apiHeaders.deviceTime) ?? '';
-      const author = { ...call.user, deviceAt: isInstant(deviceTime) ? new Date(deviceTime).toISOString() : undefined };
+      const deviceAt = isInstant(deviceTime) ? new Date(deviceTime).toISOString() : undefined;
+      const author = { ...call.user, deviceAt, signInId: call.signInId };
       const id = await runWork(call, author, (work) => {
         const writing = { ...call, ...work };
         const act = async (): Promise<string> => (await route.run(writing, args)) ?? args.id;

@@ -1,6 +1,7 @@
 import type { EntityType, Instant, Permission, TimelineData, User } from '@treile/domain';
 import type { Logger } from 'pino';
 import type { Sequelize, Transaction } from 'sequelize';
+import type { Audience } from './live/news';
 import type { Mailer } from './mail/mailer';
 import type { PdfRenderer } from './pdf/request';
 import type { Spreadsheets } from './sheets/spreadsheets';
@@ -52,6 +53,8 @@ export interface Work extends Scope {
   /** When the person did it, never later than now. */
   deviceAt: Instant;
   log: (entityType: EntityType, entityId: string, action: string, data?: TimelineData) => void;
+  /** Narrows whose open screens are told to refresh. */
+  tellOnly: (audience: Audience) => void;
 }
 
 export interface Origin {

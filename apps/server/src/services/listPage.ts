@@ -1,5 +1,5 @@
-import { isId, limits, searchWords, type ListQuery, type Page } from '@treile/domain';
-import { literal, Op, type Attributes, type FindOptions, type ModelStatic, type WhereOptions } from 'sequelize';
+import { isId, limits, searchWords, type ListQuery, type Page, type Period } from '@treile/domain';
+import { literal, Op, where, type Attributes, type FindOptions, type ModelStatic, type WhereOptions } from 'sequelize';
 import { Companies } from '../database/models';
 import type { Scope } from './context';
 import { problems } from './problem';
@@ -30,6 +30,11 @@ function readCursor(cursor: string): [sortValue: string, id: string] {
   const id = cursor.slice(0, ID_LENGTH);
   if (!isId(id)) throw problems.invalid('El cursor no es válido.', 'cursor');
   return [Buffer.from(cursor.slice(ID_LENGTH), 'base64url').toString(), id];
+}
+
+/** Conditions on `day`, SQL for a date, for whichever ends of a period are given. */
+export function withinDays(day: string, { from, to }: Partial<Period>): WhereOptions[] {
+  return [from ? where(literal(day), Op.gte, from) : {}, to ? where(literal(day), Op.lte, to) : {}];
 }
 
 /** One page of the organization's rows. `companyId` and `archived` apply where the table has those columns. */

@@ -76,17 +76,20 @@ async function assertNoHistory({ orgId, transaction }: Scope, entityId: string):
   if (await TimelineEntries.count({ where: { orgId, entityId }, transaction })) throw problems.duplicate();
 }
 
+/** `unlogged` names values that stay out of the permanent chain. */
 export async function createRecord<Row extends OwnedRow>(
   work: Work,
   entityType: EntityType,
   table: ModelStatic<Row>,
   values: Omit<CreationAttributes<Row>, 'orgId'>,
+  unlogged: string[] = [],
 ): Promise<Row> {
   if (values.id) await assertNoHistory(work, values.id);
   const row = await table.create({ ...values, orgId: work.orgId } as unknown as CreationAttributes<Row>, {
     transaction: work.transaction,
   });
-  work.log(entityType, row.id, 'created', { after: values });
+  const after = Object.fromEntries(Object.entries(values).filter(([name]) => !unlogged.includes(name)));
+  work.log(entityType, row.id, 'created', { after });
   return row;
 }
 

@@ -3,8 +3,14 @@ import { minutesRules } from './minutes';
 import { ppeRules } from './ppe';
 import type { SignableRules, Signer, Statement, StatementSection } from './record';
 import { trainingRules } from './training';
+import { witnessRules } from './witness';
 
-const rules = { minutes: minutesRules, ppe_delivery: ppeRules, training_session: trainingRules };
+const rules = {
+  minutes: minutesRules,
+  ppe_delivery: ppeRules,
+  training_session: trainingRules,
+  witness_statement: witnessRules,
+};
 
 export type SignableKind = keyof typeof rules;
 export const signableRules: Record<SignableKind, SignableRules<object, object>> = rules;

@@ -1,3 +1,5 @@
+import { accidentWording } from '../accidents/report';
+import { alertWording } from '../alerts';
 import { auditWording } from '../audits/wording';
 import { committeeWording, meetingWording } from '../committees';
 import { companyWording, siteWording } from '../companies';
@@ -32,6 +34,9 @@ const wordings = {
   checklist_template: { noun: 'la lista de verificación', fields: { name: 'Nombre' } },
   audit: auditWording,
   finding: findingWording,
+  alert: alertWording,
+  accident: accidentWording,
+  witness_statement: { noun: 'la declaración', fields: { name: 'Nombre' } },
   inspection_schedule: scheduleWording,
 } satisfies Record<string, TimelineWording>;
 
@@ -44,6 +49,7 @@ const sharedSentences: Record<string, (noun: string, data: TimelineData) => stri
   unarchived: (noun) => `desarchivó ${noun}`,
   commented: (_noun, { photos }) =>
     photos ? `comentó y adjuntó ${counted(Number(photos), 'foto')}` : 'agregó un comentario',
+  attached: (_noun, { photos }) => `adjuntó ${counted(Number(photos), 'foto')}`,
   signed: (noun) => `firmó ${noun}`,
   signature_taken: (_noun, { signerName }) => `tomó en su equipo la firma de ${String(signerName)}`,
   link_sent: (_noun, { signerName }) => `pidió por enlace la firma de ${String(signerName)}`,

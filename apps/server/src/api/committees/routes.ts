@@ -16,14 +16,14 @@ import { read, write, type Arguments } from '../../http/endpoint';
 import { whoeverFinds } from '../../services/access';
 import type { WriteCall } from '../../services/context';
 import { archiving, assertOwned, createRecord, lockOwned, updateRecord } from '../../services/records';
-import { findCompany } from '../companies/queries';
+import { assertPlace } from '../companies/queries';
 import type { ApiModule } from '../module';
 import { editMeeting, mailMeeting, scheduleMeeting } from './meetings';
 import { addMember, editMember, readMember, removeMember } from './members';
 import { findCommittee, findMeeting, listCommittees, readCommittee, readMeeting } from './queries';
 
 async function constitute(call: WriteCall, { input }: Arguments<CommitteeInput>): Promise<string> {
-  await assertOwned(call, Sites, [input.siteId], { companyId: (await findCompany(call, input.companyId)).id });
+  await assertPlace(call, input);
   return (
     await createRecord(call, 'committee', Committees, { ...input, validUntil: committeeEnd(input.constitutedOn) })
   ).id;

@@ -4,7 +4,7 @@ import { Companies, Sites, type CompanyRow, type SiteRow } from '../../database/
 import type { Arguments } from '../../http/endpoint';
 import type { Call } from '../../services/context';
 import { listPage } from '../../services/listPage';
-import { findAllOwned, findOwned, groupBy, pick } from '../../services/records';
+import { assertOwned, findAllOwned, findOwned, groupBy, pick } from '../../services/records';
 
 /** Narrows `column` to the companies that the caller may see: for a member, those where they have a part. */
 export function inVisibleCompany({ user, services }: Call, column: 'id' | 'companyId'): WhereOptions {
@@ -36,6 +36,15 @@ async function presentCompanies(call: Call, rows: CompanyRow[]): Promise<Company
 
 export function findCompany(call: Call, id: string): Promise<CompanyRow> {
   return findOwned(call, Companies, id, { where: inVisibleCompany(call, 'id') });
+}
+
+/** Checks a company, and a site of it, that came inside a body. */
+export async function assertPlace(
+  call: Call,
+  { companyId, siteId }: { companyId: string; siteId?: string | null },
+): Promise<void> {
+  await assertOwned(call, Companies, [companyId]);
+  await assertOwned(call, Sites, [siteId], { companyId });
 }
 
 export async function readCompany(call: Call, { id }: { id: string }): Promise<Company | undefined> {

@@ -1,6 +1,7 @@
 import {
   closeFindingSchema,
   commentSchema,
+  findingCreateSchema,
   findingEditSchema,
   findingExportSchema,
   findingQuerySchema,
@@ -9,6 +10,7 @@ import { read, write } from '../../http/endpoint';
 import { whoeverFinds } from '../../services/access';
 import type { ApiModule } from '../module';
 import { mailAssignments } from './assignmentMail';
+import { raiseFinding, withdrawAction } from './byHand';
 import { exportFindings } from './exportFindings';
 import { closeFinding, commentOnFinding, editFinding, reopenFinding } from './followUp';
 import { logOverdueFindings } from './overdue';
@@ -27,6 +29,15 @@ export const findings: ApiModule = {
       schema: findingExportSchema,
       run: exportFindings,
     }),
+    write({
+      ...working,
+      path: '/findings',
+      permission: 'findings.edit',
+      schema: findingCreateSchema,
+      status: 201,
+      run: raiseFinding,
+    }),
+    write({ ...working, method: 'delete', path: '/findings/:id', permission: 'findings.edit', run: withdrawAction }),
     write({ ...working, method: 'patch', path: '/findings/:id', schema: findingEditSchema, run: editFinding }),
     write({ ...working, path: '/findings/:id/comments', schema: commentSchema, run: commentOnFinding }),
     write({ ...working, path: '/findings/:id/close', schema: closeFindingSchema, run: closeFinding }),

@@ -10,12 +10,13 @@ import {
   type MatrixInput,
   type Risk,
 } from '@treile/domain';
-import { Companies, IperMatrices, IperVersions, Sites } from '../../database/models';
+import { IperMatrices, IperVersions, Sites } from '../../database/models';
 import type { Arguments } from '../../http/endpoint';
 import type { WriteCall } from '../../services/context';
 import { hashJson } from '../../services/hash';
 import { problems } from '../../services/problem';
 import { assertOwned, createRecord, findOwned, lockOwned, pick, updateRecord } from '../../services/records';
+import { assertPlace } from '../companies/queries';
 import type { Importer } from '../imports/importer';
 import { rowsOf } from './queries';
 import { saveRows } from './saveRows';
@@ -27,8 +28,7 @@ export async function createMatrix(
   call: WriteCall,
   { input: { rows = [], ...details } }: Pick<Arguments<MatrixInput>, 'input'>,
 ): Promise<string> {
-  await assertOwned(call, Companies, [details.companyId]);
-  await assertOwned(call, Sites, [details.siteId], { companyId: details.companyId });
+  await assertPlace(call, details);
   const matrix = await createRecord(call, 'iper_matrix', IperMatrices, { ...details, counts: countLevels([]) });
   await saveRows(call, matrix, { rows: rows.map((row) => ({ id: randomUUID(), editedAt: BEFORE_ANY_EDIT, ...row })) });
   return matrix.id;

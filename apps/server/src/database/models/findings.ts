@@ -9,6 +9,7 @@ export const Findings = defineTable('findings', {
   sourceId: column.id,
   /** The place in the source that raised it, the same in every version of the source. */
   origin: column.text,
+  causeNodeId: column.id.nullable(),
   description: column.text,
   requirement: column.text.default(''),
   severity: column.choice<Severity>(),

@@ -1,4 +1,6 @@
+export * from './accidents';
 export * from './accounts';
+export * from './alerts';
 export * from './audits';
 export * from './comments';
 export * from './committees';

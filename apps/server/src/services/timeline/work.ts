@@ -1,6 +1,7 @@
 import type { Instant } from '@treile/domain';
 import { now } from '../../database/table';
 import type { Scope, Work } from '../context';
+import { announce, type Audience } from '../live/news';
 import { appendEntries, type NewEntry } from './chain';
 
 export interface Author {
@@ -8,6 +9,7 @@ export interface Author {
   id: string | null;
   name: string;
   deviceAt?: Instant;
+  signInId?: string;
 }
 
 /** Runs `act` in one transaction that ends by appending what it logged. With no author, Treile itself acts. */
@@ -21,6 +23,7 @@ export function runWork<Result>(
     const deviceAt = author?.deviceAt && author.deviceAt < startedAt ? author.deviceAt : startedAt;
     const byline = { actorId: author?.id ?? null, actorName: author?.name ?? null, deviceAt };
     const entries: NewEntry[] = [];
+    let audience: Audience | undefined;
     const work: Work = {
       services,
       orgId,
@@ -29,8 +32,10 @@ export function runWork<Result>(
       deviceAt,
       log: (entityType, entityId, action, data = {}) =>
         void entries.push({ entityType, entityId, action, data, ...byline }),
+      tellOnly: (only) => void (audience = only),
     };
     const result = await act(work);
+    if (entries.length > 0) await announce(work, { type: 'changed', audience, exceptSignIn: author?.signInId });
     await appendEntries(work, entries);
     return result;
   });

@@ -1,0 +1,1 @@
+export { AccidentsScreen as default } from '@/components/accidents/AccidentsScreen';

@@ -1,0 +1,1 @@
+export { CauseTreeScreen as default } from '@/components/accidents/CauseTreeScreen';

@@ -1,0 +1,1 @@
+export { WitnessScreen as default } from '@/components/accidents/WitnessScreen';

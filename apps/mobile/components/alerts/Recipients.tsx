@@ -1,0 +1,50 @@
+import { chileTime, counted, type AlertRecipient } from '@treile/domain';
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import type { Tone } from '@/constants/Colors';
+import { useNames } from '@/hooks/companies';
+
+interface RecipientsProps {
+  recipients: AlertRecipient[];
+}
+
+const SHOWN = 30;
+
+function standing({ receivedAt, mailedAt, muted }: AlertRecipient): { label: string; tone: Tone } {
+  if (receivedAt) return { label: `Recibida, ${chileTime(receivedAt)}`, tone: 'success' };
+  if (muted) return { label: 'Avisos desactivados', tone: 'neutral' };
+  return { label: mailedAt ? 'Enviada por correo' : 'Aún no la recibe', tone: 'warning' };
+}
+
+/** Those who have not received it come first. */
+export function Recipients({ recipients }: RecipientsProps): ReactElement {
+  const nameOf = useNames();
+  if (recipients.length === 0)
+    return (
+      <Notice
+        tone="warning"
+        text="Nadie más tiene esos roles, así que nadie fue avisado. Avise por radio o por teléfono."
+      />
+    );
+  const reached = recipients.filter(({ receivedAt }) => receivedAt);
+  return (
+    <Section title={`Recibida por ${reached.length} de ${recipients.length}`}>
+      <Card roomy>
+        {[...recipients.filter(({ receivedAt }) => !receivedAt), ...reached].slice(0, SHOWN).map((recipient) => (
+          <Row key={recipient.userId}>
+            <AppText grow>{nameOf(recipient.userId)}</AppText>
+            <Badge {...standing(recipient)} />
+          </Row>
+        ))}
+        {recipients.length > SHOWN && (
+          <AppText muted>{`Y ${counted(recipients.length - SHOWN, 'persona')} más.`}</AppText>
+        )}
+      </Card>
+    </Section>
+  );
+}
