@@ -8,7 +8,7 @@ import {
   type Severity,
 } from '@treile/domain';
 import { makeSignature } from '../../test/support/photos';
-import { answerAudit, createAudit, failing, SIGNER_RUT } from '../../test/support/records';
+import { answerAudit, createAudit, createSchedule, failing, findingsIn, SIGNER_RUT } from '../../test/support/records';
 import { daysAgo, type Sample } from './company';
 import { drawPhoto, type Scene } from './pictures';
 
@@ -104,7 +104,38 @@ async function loadVisit(sample: Sample, templateId: string | undefined, visit: 
   await specialist.at(daysAgo(days, 52)).post(`/audits/${audit.id}/sign`, { signatureKey, rut: SIGNER_RUT, content });
 }
 
+const ROUND_NOTES = [
+  'Pasillo obstruido con despuntes.',
+  'Tablero eléctrico sin tapa.',
+  'Falta la señal de salida.',
+  'Luminaria quemada sobre el banco.',
+];
+
+/** A round each month, with fewer failures as the year goes on. */
+const rounds = Array.from({ length: 10 }, (_, index): Visit => {
+  const days = 335 - index * 30;
+  const notes = ROUND_NOTES.slice(0, 4 - Math.floor(index / 3) - (index % 2));
+  const failures = Object.fromEntries(
+    notes.map((note, place) => [2 + place * 4, { note, severity: 'medium' as const, dueIn: 14 - days }]),
+  );
+  return { type: 'general', site: 'plant', subject: 'Ronda mensual', days, failures };
+});
+
 export async function loadAudits(sample: Sample): Promise<void> {
   const { items } = await sample.specialist.get<Page<ChecklistTemplate>>('/checklist-templates');
-  for (const visit of visits) await loadVisit(sample, items.find(({ type }) => type === visit.type)?.id, visit);
+  const { specialist, company, large } = sample;
+  const templateOf = (wanted: AuditType): string | undefined => items.find(({ type }) => type === wanted)?.id;
+  for (const round of rounds.filter((_, index) => large || index % 2))
+    await loadVisit(sample, templateOf(round.type), round);
+  for (const { id, dueDate } of await findingsIn(specialist, { companyId: company.id }))
+    await specialist
+      .at(`${addDays(dueDate, -3)}T15:00Z`)
+      .post(`/findings/${id}/close`, { note: 'Corregido y revisado en terreno.' });
+  for (const visit of visits.slice(0, large ? undefined : 3)) await loadVisit(sample, templateOf(visit.type), visit);
+  await createSchedule(specialist, company, {
+    templateId: templateOf('general'),
+    subject: 'Ronda mensual',
+    frequency: 'monthly',
+    startsOn: addDays(chileDay(), 2),
+  });
 }

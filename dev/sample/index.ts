@@ -2,29 +2,40 @@ import { isIPv6 } from 'node:net';
 import type { Settings } from '../../apps/server/src/settings';
 import { PASSWORD } from '../../test/support/client';
 import { queryOnce } from '../../test/support/database';
+import { loadAccidents } from './accidents';
 import { loadAudits } from './audits';
-import { ADMIN_EMAIL, HR_EMAIL, loadCompany, MEMBER_EMAIL, SPECIALIST_EMAIL, type Sample } from './company';
+import { loadCommittee } from './committee';
+import { loadCompany, loadTeam, logins, profiles, type Sample } from './company';
+import { loadDocuments } from './documents';
+import { loadMatrix } from './matrix';
 import { loadWorkforce } from './workforce';
 
 /** One a module, in order. */
-const loaders: ((sample: Sample) => Promise<void>)[] = [loadAudits, loadWorkforce];
+const loaders: ((sample: Sample) => Promise<void>)[] = [
+  loadDocuments,
+  loadMatrix,
+  loadAudits,
+  loadWorkforce,
+  loadCommittee,
+  loadAccidents,
+];
 
 /** Only into a database with no users, so that the known logins never appear beside someone's real data. */
 export async function loadSampleOnce({ DATABASE_URL, HOST, PORT }: Settings): Promise<void> {
   if ((await queryOnce(DATABASE_URL, 'SELECT FROM users LIMIT 1')).length > 0) return;
-  console.log('Loading the sample company…');
+  console.log('Loading a sample year for two companies. It takes about a minute, once.');
   const host = { '0.0.0.0': '127.0.0.1', '::': '::1' }[HOST] ?? HOST;
-  const sample = await loadCompany(`http://${isIPv6(host) ? `[${host}]` : host}:${PORT}`, DATABASE_URL);
-  for (const load of loaders) await load(sample);
+  const team = await loadTeam(`http://${isIPv6(host) ? `[${host}]` : host}:${PORT}`, DATABASE_URL);
+  await Promise.all(
+    profiles.map(async (profile) => {
+      const sample = await loadCompany(team, profile);
+      for (const load of loaders) await load(sample);
+    }),
+  );
 }
 
 export async function sampleLogins({ DATABASE_URL }: Settings): Promise<[string, string][]> {
-  if ((await queryOnce(DATABASE_URL, 'SELECT FROM users WHERE email = $1', [ADMIN_EMAIL])).length === 0) return [];
-  return [
-    ['Administrator', ADMIN_EMAIL],
-    ['Specialist', SPECIALIST_EMAIL],
-    ['HR', HR_EMAIL],
-    ['Committee', MEMBER_EMAIL],
-    ['Password', PASSWORD],
-  ];
+  if ((await queryOnce(DATABASE_URL, 'SELECT FROM users WHERE email = $1', [logins.Administrator])).length === 0)
+    return [];
+  return Object.entries({ ...logins, Password: PASSWORD });
 }

@@ -9,3 +9,6 @@ export function readWorkbook(bytes: Uint8Array) {
     rows: utils.sheet_to_json<Record<string, unknown>>(Sheets[name]!, { UTC: true }),
   }));
 }
+
+export const sheetRows = (bytes: Uint8Array) =>
+  Object.fromEntries(readWorkbook(bytes).map(({ name, rows }) => [name, rows]));

@@ -1,7 +1,6 @@
 import {
   accidentFacts,
   accidentLabel,
-  chileDay,
   contentOf,
   type Accident,
   type AccidentEdit,
@@ -13,7 +12,7 @@ import { randomUUID } from 'expo-crypto';
 import { enqueue, type WriteTarget } from '@/services/queue/enqueue';
 import { recordIn, useRecords } from '@/stores/records';
 import { partiesIn, useCompanyId } from './companies';
-import { useList, type Filters, type ListRules, type LoadedList } from './lists';
+import { periodFilters, useList, type Filters, type ListRules, type LoadedList } from './lists';
 import { useRecord, type LoadedRecord } from './records';
 
 const listRules: ListRules<AccidentSummary> = {
@@ -21,10 +20,7 @@ const listRules: ListRules<AccidentSummary> = {
   defaultSort: '-date',
   sorts: { date: ({ occurredAt }) => occurredAt },
   searchText: ({ description, workerName }) => `${description} ${workerName}`,
-  filters: {
-    from: ({ occurredAt }, day) => chileDay(occurredAt) >= day,
-    to: ({ occurredAt }, day) => chileDay(occurredAt) <= day,
-  },
+  filters: periodFilters(({ occurredAt }) => occurredAt),
 };
 
 export function useAccidents(filters: Filters): LoadedList<AccidentSummary> {

@@ -22,7 +22,7 @@ import { enqueue, type WriteTarget } from '@/services/queue/enqueue';
 import { localRecord, recordIn, useRecords } from '@/stores/records';
 import { currentUserId } from '@/stores/session';
 import { partiesIn, useCompanyId } from './companies';
-import { useList, type Filters, type ListRules, type LoadedList } from './lists';
+import { periodFilters, useList, type Filters, type ListRules, type LoadedList } from './lists';
 import { useRecord, type LoadedRecord } from './records';
 
 const listRules: ListRules<AuditSummary> = {
@@ -36,6 +36,7 @@ const listRules: ListRules<AuditSummary> = {
     failCount: (audit) => audit.failCount,
   },
   searchText: (audit) => `${audit.title} ${audit.subject}`,
+  filters: periodFilters(({ signedAt, startedAt }) => signedAt ?? startedAt),
 };
 
 export function useAudits(filters: Filters): LoadedList<AuditSummary> {

@@ -1,25 +1,27 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import type { Dashboard } from '@treile/domain';
-import { api } from '@/services/api';
-import { now } from '@/services/clock';
-import { asking, keepRead } from '@/services/keptRecords';
-import type { RecordTypes } from '@/stores/records';
+import { namedPeriods, type AttentionGroup, type NamedPeriod } from '@treile/domain';
+import type { FilterPickerProps } from '@/components/ui/FilterPicker';
 import { useCompanyId } from './companies';
-import { useLocalRecord, type LoadedRecord } from './records';
+import { useUrlFilters } from './lists';
+import { useReading, type Reading } from './readings';
+import { useToday } from './today';
 
-/** The current company's figures, kept on the device with the time at which they were read. */
-export function useDashboard(): LoadedRecord<RecordTypes['dashboard']> {
-  const companyId = useCompanyId();
-  const { error, refetch } = useQuery({
-    queryKey: ['dashboard', companyId],
-    async queryFn() {
-      const asked = asking();
-      const figures = { ...(await api.get<Dashboard>('/dashboard', { companyId })), id: companyId, readAt: now() };
-      await keepRead(asked, 'dashboard', companyId, figures);
-      return asked.at;
+/** The period in the screen's URL, and the picker that changes it. It runs to the end of its last month. */
+export function usePeriod(offered: (period: NamedPeriod) => boolean = () => true): [NamedPeriod, FilterPickerProps] {
+  const [{ period: value }, choose] = useUrlFilters();
+  const [usual, ...others] = namedPeriods(useToday());
+  const period = others.find((other) => other.value === value) ?? usual;
+  return [
+    period,
+    {
+      label: 'Período',
+      all: usual.label,
+      options: others.filter(offered),
+      value,
+      onChange: (chosen): void => choose({ period: chosen }),
     },
-    subscribed: useIsFocused(),
-  });
-  return { record: useLocalRecord('dashboard', companyId), error, retry: refetch };
+  ];
+}
+
+export function useAttention(): Reading<{ items: AttentionGroup[] }> {
+  return useReading('/attention', { companyId: useCompanyId() });
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { limits, matchesSearch, type Page } from '@treile/domain';
+import { chileDay, limits, matchesSearch, type Instant, type Page } from '@treile/domain';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useMemo, useRef } from 'react';
 import { api } from '@/services/api';
@@ -27,6 +27,10 @@ export interface ListRules<Item> {
   searchText: (item: Item) => string;
   /** Filters that are not a plain comparison with the field of the same name. */
   filters?: Record<string, (item: Item, value: string) => boolean>;
+}
+
+export function periodFilters<Item>(momentOf: (item: Item) => Instant): ListRules<Item>['filters'] {
+  return { from: (item, day) => chileDay(momentOf(item)) >= day, to: (item, day) => chileDay(momentOf(item)) <= day };
 }
 
 /** A list's filters, which live in its URL so that Reload and Back keep them. */

@@ -1,4 +1,5 @@
 import { router, type Href } from 'expo-router';
+import { appModules } from '@/constants/Modules';
 import { chooseCompany } from '@/services/session';
 
 /** Goes to a module, closing the records that are open over it. */
@@ -18,4 +19,10 @@ export function enterCompany(companyId: string): void {
   chooseCompany(companyId);
   if (router.canDismiss()) router.dismissAll();
   router.replace('/');
+}
+
+/** For a path that comes as data, which may or may not be a module's first screen. */
+export function openPath(path: string): void {
+  if (appModules.some(({ href }) => href === path.split('?')[0])) openModule(path as Href);
+  else router.push(path as Href);
 }

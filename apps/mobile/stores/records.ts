@@ -5,7 +5,6 @@ import type {
   ChecklistTemplate,
   Committee,
   Company,
-  Dashboard,
   Finding,
   InspectionSchedule,
   Instant,
@@ -32,7 +31,6 @@ export interface RecordTypes {
   'checklist-templates': ChecklistTemplate;
   committees: Committee;
   companies: Company;
-  dashboard: Dashboard & { id: string; readAt: Instant };
   documents: LibraryDocument;
   findings: Finding;
   'inspection-schedules': InspectionSchedule;
@@ -43,6 +41,8 @@ export interface RecordTypes {
   minutes: Minutes;
   'ppe-deliveries': PpeDelivery;
   'ppe-items': PpeItem;
+  /** Answers of routes that work figures out, by their address. */
+  readings: { id: string; value: unknown; readAt: Instant };
   'training-sessions': TrainingSession;
   users: Person;
   'witness-statements': WitnessStatement;

@@ -10,7 +10,7 @@ export type Instant = string;
 export const CHILE_TIME_ZONE = 'America/Santiago';
 
 const DAY_MS = 86_400_000;
-const MONTHS = ['ene', 'feb', 'mar', 'abr', 'may', 'jun', 'jul', 'ago', 'sep', 'oct', 'nov', 'dic'];
+export const MONTH_NAMES = ['ene', 'feb', 'mar', 'abr', 'may', 'jun', 'jul', 'ago', 'sep', 'oct', 'nov', 'dic'];
 
 const twoDigits = (...parts: number[]): string[] => parts.map((part) => String(part).padStart(2, '0'));
 
@@ -52,7 +52,7 @@ export function daysBetween(from: Day, to: Day): number {
 
 /** `7 ene` */
 export function formatDayAndMonth(day: Day): string {
-  return `${Number(day.slice(8))} ${MONTHS[Number(day.slice(5, 7)) - 1]}`;
+  return `${Number(day.slice(8))} ${MONTH_NAMES[Number(day.slice(5, 7)) - 1]}`;
 }
 
 /** `7 ene 2027` */

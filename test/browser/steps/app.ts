@@ -84,3 +84,9 @@ export async function waitUntilSent(page: Page) {
 export function pressAction(page: Page, name: string) {
   return isPhone(page) ? chooseFromMenu(page, name) : button(page, name).click();
 }
+
+export async function pasteInto(input: Locator, content: string) {
+  await input.page().context().grantPermissions(['clipboard-write']);
+  await input.page().evaluate((copied) => navigator.clipboard.writeText(copied), content);
+  await input.press('Control+V');
+}

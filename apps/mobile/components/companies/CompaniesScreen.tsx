@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
 import { Placeholder } from '@/components/ui/Placeholder';
@@ -15,6 +16,7 @@ import { Waiting } from '@/components/ui/Waiting';
 import { useCan } from '@/hooks/account';
 import { useCompanies, useCompanyId } from '@/hooks/companies';
 import { enterCompany } from '@/hooks/navigation';
+import { useReading } from '@/hooks/readings';
 import { CompanyDialog } from './CompanyDialog';
 import { CompanyLogo } from './CompanyLogo';
 
@@ -23,6 +25,7 @@ const SEARCHABLE_FROM = 7;
 export function CompaniesScreen(): ReactElement {
   const companies = useCompanies();
   const currentId = useCompanyId();
+  const waiting = useReading<Record<string, number>>('/attention/counts', {}, useCan('dashboard.read')).value ?? {};
   const [adding, setAdding] = useState(false);
   const [query, setQuery] = useState('');
   const add = useCan('companies.edit') && {
@@ -58,7 +61,12 @@ export function CompaniesScreen(): ReactElement {
               <Touchable role="link" onPress={() => enterCompany(company.id)} style={styles.choice}>
                 <CompanyLogo logoKey={company.logoKey} />
                 <TwoLines title={company.name} detail={describe(company)} />
-                {company.id === currentId && <Badge label="Actual" tone="info" />}
+                <Column gap={4} style={{ alignItems: 'flex-end' }}>
+                  {company.id === currentId && <Badge label="Actual" tone="info" />}
+                  {company.id in waiting && (
+                    <Badge label={counted(waiting[company.id] ?? 0, 'pendiente')} tone="warning" />
+                  )}
+                </Column>
               </Touchable>
               <IconButton
                 icon={add ? 'edit' : 'info'}

@@ -1,36 +1,56 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { Indicator } from '@treile/domain';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Dialog } from '@/components/ui/Dialog';
+import { IconButton } from '@/components/ui/IconButton';
 import { useDesktop } from '@/hooks/appearance';
 
 interface FigureCardProps {
-  label: string;
-  value: string;
-  detail: string;
-  alarming?: boolean;
-  onPress?: () => void;
+  indicator: Indicator;
+  onPress: () => void;
 }
 
-export function FigureCard({ label, value, detail, alarming, onPress }: FigureCardProps): ReactElement {
+export function FigureCard({ indicator, onPress }: FigureCardProps): ReactElement {
+  const { label, value, request, detail, alarming, formula, working } = indicator;
+  const [explaining, setExplaining] = useState(false);
   return (
-    <Card
-      role={onPress ? 'link' : 'group'}
-      aria-label={`${label}: ${value}. ${detail}`}
-      onPress={onPress}
-      style={[styles.card, { flexBasis: useDesktop() ? '30%' : '45%' }]}
-    >
-      <AppText variant="small" muted>
-        {label}
-      </AppText>
-      <AppText variant="figure">{value}</AppText>
-      <AppText variant={alarming ? 'label' : 'small'} tone={alarming ? 'danger' : undefined} muted>
-        {detail}
-      </AppText>
-    </Card>
+    <View style={[styles.place, { flexBasis: useDesktop() ? '22%' : '45%' }]}>
+      <Card role="link" aria-label={`${label}: ${value ?? request}. ${detail}`} onPress={onPress} style={styles.card}>
+        <AppText variant="small" muted>
+          {label}
+        </AppText>
+        {value === null ? (
+          <AppText variant="strong" tone="info">
+            {request}
+          </AppText>
+        ) : (
+          <AppText variant="figure">{value}</AppText>
+        )}
+        <AppText variant={alarming ? 'label' : 'small'} tone={alarming ? 'danger' : undefined} muted>
+          {detail}
+        </AppText>
+      </Card>
+      <IconButton
+        label={`Cómo se calcula: ${label}`}
+        icon="info"
+        style={styles.corner}
+        onPress={() => setExplaining(true)}
+      />
+      {explaining && (
+        <Dialog title={label} onClose={() => setExplaining(false)}>
+          <AppText>{formula}</AppText>
+          <AppText variant="heading" selectable>{`${working} = ${value ?? '?'}`}</AppText>
+          <AppText muted>{detail}</AppText>
+        </Dialog>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, alignSelf: 'stretch', gap: 0 },
+  place: { flexGrow: 1, alignSelf: 'stretch' },
+  card: { flex: 1, gap: 0, paddingHorizontal: 12, paddingVertical: 14 },
+  corner: { position: 'absolute', top: 0, right: 0 },
 });

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Input } from '@/components/ui/Input';
 import { useColors } from '@/hooks/appearance';
 import { useSuggestions } from '@/hooks/iper';
+import { usePaste } from '@/hooks/paste';
 import { gridColumns, type GridControl, type GridField } from './grid';
 
 interface CellInputProps {
@@ -45,18 +46,10 @@ export function CellInput({ row, field, scale, grid }: CellInputProps): ReactEle
   }, [typed, isScore, save]);
   useEffect(() => save, [save]);
 
-  const onPaste = useLatestCallback((event: ClipboardEvent) => {
-    const text = event.clipboardData?.getData('text/plain') ?? '';
-    if (!text.includes('\t')) return;
-    event.preventDefault();
-    grid.paste(row.id, text);
-  });
+  usePaste(input, /\t/, (text) => grid.paste(row.id, text));
   useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    const element = input.current as unknown as HTMLTextAreaElement;
-    element.onpaste = onPaste;
-    element.select();
-  }, [onPaste]);
+    if (Platform.OS === 'web') (input.current as unknown as HTMLTextAreaElement).select();
+  }, []);
 
   const onKeyPress = (event: TextInputKeyPressEvent): void => {
     const { key, shiftKey } = event.nativeEvent as KeyboardEvent;

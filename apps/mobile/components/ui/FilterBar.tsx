@@ -1,7 +1,9 @@
+import { formatPeriod } from '@treile/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDesktop, useGutter } from '@/hooks/appearance';
 import { useUrlFilters } from '@/hooks/lists';
+import { Button } from './Button';
 import { FilterPicker, type FilterPickerProps } from './FilterPicker';
 import { Row } from './Row';
 import { SearchBox } from './SearchBox';
@@ -39,6 +41,12 @@ export function FilterBar({ searchLabel, filters = [], children }: FilterBarProp
       onChange={(value) => choose({ [filter.name]: value })}
     />
   ));
+  if (chosen.from && chosen.to) {
+    const label = formatPeriod({ from: chosen.from, to: chosen.to });
+    pickers.unshift(
+      <Button key="period" kind="outlined" icon="close" label={label} onPress={() => choose({ from: '', to: '' })} />,
+    );
+  }
   return useDesktop() ? (
     <Row wrap style={[styles.desktop, padding]}>
       {search && <View style={styles.search}>{search}</View>}

@@ -14,6 +14,7 @@ import { fieldPack } from './field-pack/routes';
 import { files } from './files/routes';
 import { findings } from './findings/routes';
 import { health } from './health/routes';
+import { hoursWorked } from './hours-worked/routes';
 import { imports } from './imports/routes';
 import { inspectionSchedules } from './inspection-schedules/routes';
 import { invites } from './invites/routes';
@@ -46,6 +47,7 @@ export const modules: ApiModule[] = [
   files,
   findings,
   health,
+  hoursWorked,
   imports,
   inspectionSchedules,
   invites,

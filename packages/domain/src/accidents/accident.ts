@@ -151,6 +151,8 @@ export function mustStopAndNotify({ kind, criteria, fatal }: Pick<Accident, 'kin
   return kind === 'work' && (fatal || criteria.length > 0);
 }
 
+export const CLAIM_HOURS = 24;
+
 export const claimName = (kind: AccidentKind): string => (kind === 'disease' ? 'DIEP' : 'DIAT');
 
 /** When the report to the insurer is due. Null once it has its folio, and for an incident. */
@@ -158,7 +160,7 @@ export function claimDeadline(
   accident: Pick<Accident, 'kind' | 'diatFolio' | 'occurredAt' | 'learnedAt'>,
 ): Instant | null {
   if (accident.kind === 'incident' || accident.diatFolio) return null;
-  return new Date(Date.parse(accident.learnedAt ?? accident.occurredAt) + 86_400_000).toISOString();
+  return new Date(Date.parse(accident.learnedAt ?? accident.occurredAt) + CLAIM_HOURS * 3_600_000).toISOString();
 }
 
 /** `Quedan 3 h 20 min`, `Venció hace 2 días` */

@@ -113,6 +113,8 @@ export const auditQuerySchema = listQuerySchema.shape({
   type: field.choice(auditTypeLabels),
   state: field.choice(auditStateLabels),
   siteId: field.id(),
+  from: field.day(),
+  to: field.day(),
 });
 export type AuditQuery = InferType<typeof auditQuerySchema>;
 

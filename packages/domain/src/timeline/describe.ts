@@ -5,6 +5,7 @@ import { committeeWording, meetingWording } from '../committees';
 import { companyWording, siteWording } from '../companies';
 import { documentWording } from '../documents';
 import { findingWording } from '../findings';
+import { exposureLabels } from '../indicators/hours';
 import { matrixWording } from '../iper/matrix';
 import { iperRowWording } from '../iper/row';
 import { scheduleWording } from '../schedules';
@@ -35,6 +36,7 @@ const wordings = {
   audit: auditWording,
   finding: findingWording,
   alert: alertWording,
+  hours_worked: { noun: 'las horas del mes', fields: exposureLabels },
   accident: accidentWording,
   witness_statement: { noun: 'la declaración', fields: { name: 'Nombre' } },
   inspection_schedule: scheduleWording,

@@ -14,7 +14,7 @@ import { Op } from 'sequelize';
 import { AuditAnswers, Audits, type AuditRow } from '../../database/models';
 import type { Arguments } from '../../http/endpoint';
 import type { Scope } from '../../services/context';
-import { listPage } from '../../services/listPage';
+import { listPage, withinDays } from '../../services/listPage';
 import { findAllOwned, findOwned, groupBy, pick } from '../../services/records';
 import { lookUpParties } from '../../services/signing/parties';
 import { proofsOf, signedContent } from '../../services/signing/proofs';
@@ -99,6 +99,7 @@ export async function auditsForTheField(scope: Scope, companyId: string): Promis
 export function listAudits(scope: Scope, { input }: Arguments<AuditQuery>): Promise<Page<AuditSummary>> {
   return listPage(scope, Audits, input, {
     equal: pick(input, ['type', 'state', 'siteId']),
+    where: withinDays('period_day', input),
     search: "title || ' ' || subject",
     sorts: {
       startedAt: 'started_at',

@@ -1,33 +1,48 @@
-import { chileDay, dashboardQuerySchema, lastTwelveMonths, type Dashboard, type DashboardQuery } from '@treile/domain';
-import { read, type Arguments } from '../../http/endpoint';
+import { chileDay, companyQuerySchema, periodQuerySchema, trainingGapQuerySchema } from '@treile/domain';
+import { read, type Route } from '../../http/endpoint';
 import type { Call } from '../../services/context';
-import { problems } from '../../services/problem';
-import { sql } from '../../services/sql';
+import { storeWorkbook } from '../../services/sheets/storeWorkbook';
 import { findCompany } from '../companies/queries';
 import type { ApiModule } from '../module';
+import { attentionCounts, attentionFor } from './attention';
+import { dashboardFor } from './figures';
+import { periodAsked, type CompanyPeriod } from './inputs';
+import { managementReport } from './managementReport';
+import { registerSheets } from './register';
+import { listTrainingGaps } from './training';
 
-async function readDashboard(call: Call, { input }: Arguments<DashboardQuery>): Promise<Dashboard | undefined> {
-  await findCompany(call, input.companyId);
-  const today = chileDay();
-  const query = { ...lastTwelveMonths(today), ...input, today };
-  if (query.from > query.to) throw problems.invalid('El período termina antes de empezar.', 'to');
-  const [dashboard] = await sql<Dashboard>(
-    call,
-    `SELECT $from::date AS from, $to::date AS to, * FROM
-       (SELECT coalesce(round(avg(compliance_pct)::numeric, 2), 0)::float AS "auditCompliancePct", count(*)::int AS "signedAudits"
-        FROM audits WHERE company_id = $companyId AND state = 'signed' AND superseded_at IS NULL
-          AND period_day BETWEEN $from AND $to) AS signed,
-       (SELECT count(*)::int AS "unsignedAudits" FROM audits WHERE company_id = $companyId AND state <> 'signed') AS unsigned,
-       (SELECT count(*)::int AS "openActions", (count(*) FILTER (WHERE due_date < $today))::int AS "overdueActions",
-          min(due_date) FILTER (WHERE due_date < $today) AS "oldestOverdueOn"
-        FROM findings WHERE company_id = $companyId AND progress <> 'closed' AND withdrawn_at IS NULL) AS actions`,
-    query,
-  );
-  return dashboard;
+const permission = 'dashboard.read';
+
+function forPeriod(
+  method: 'get' | 'post',
+  path: string,
+  answer: (call: Call, period: CompanyPeriod) => Promise<unknown>,
+): Route {
+  return read({
+    method,
+    path,
+    permission,
+    schema: periodQuerySchema,
+    run: async (call, { input }) => answer(call, await periodAsked(call, input)),
+  });
 }
 
 export const dashboard: ApiModule = {
   routes: [
-    read({ path: '/dashboard', permission: 'dashboard.read', schema: dashboardQuerySchema, run: readDashboard }),
+    forPeriod('get', '/dashboard', dashboardFor),
+    forPeriod('post', '/dashboard/report', managementReport),
+    forPeriod('post', '/dashboard/register', async (call, period) =>
+      storeWorkbook(call, `Registro legal ${chileDay()}`, await registerSheets(call, period)),
+    ),
+    read({
+      path: '/attention',
+      permission,
+      schema: companyQuerySchema,
+      run: async (call, { input }) => ({
+        items: await attentionFor(call, (await findCompany(call, input.companyId)).id),
+      }),
+    }),
+    read({ path: '/training-gaps', permission, schema: trainingGapQuerySchema, run: listTrainingGaps }),
+    read({ path: '/attention/counts', permission, run: attentionCounts }),
   ],
 };

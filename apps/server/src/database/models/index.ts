@@ -8,6 +8,7 @@ export * from './companies';
 export * from './documents';
 export * from './files';
 export * from './findings';
+export * from './hours';
 export * from './iper';
 export * from './proofs';
 export * from './signables';

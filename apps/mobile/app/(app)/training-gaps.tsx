@@ -1,0 +1,1 @@
+export { TrainingGapsScreen as default } from '@/components/training/TrainingGapsScreen';

@@ -1,0 +1,88 @@
+import {
+  attentionKinds,
+  chileDay,
+  CLAIM_HOURS,
+  DUE_SOON_DAYS,
+  NOTICE_DAYS,
+  signableRules,
+  type AttentionGroup,
+  type AttentionKind,
+  type AttentionLine,
+} from '@treile/domain';
+import { Companies } from '../../database/models';
+import type { Call } from '../../services/context';
+import { findAllOwned, groupBy } from '../../services/records';
+import { sql } from '../../services/sql';
+import { alertIsVisible } from '../alerts/queries';
+import { REPLACEMENTS_DUE } from '../ppe/replacements';
+
+const LINES_PER_KIND = 10;
+
+/** Each gives a company, a title, the record's screen, and a deadline as a day or as a moment. */
+function sources(call: Call): Record<AttentionKind, string> {
+  const soon = `$today::date + ${NOTICE_DAYS}`;
+  return {
+    alert: `SELECT company_id, CASE kind WHEN 'medical' THEN 'Alerta médica' ELSE title END, '/alerts/' || id, NULL, NULL
+      FROM alerts WHERE state = 'open' AND ${alertIsVisible(call)}`,
+    claim: `SELECT accidents.company_id, CASE kind WHEN 'disease' THEN 'DIEP de ' ELSE 'DIAT de ' END || name, '/accidents/' || accidents.id,
+        NULL, coalesce(learned_at, occurred_at) + interval '${CLAIM_HOURS} hours'
+      FROM accidents JOIN workers ON workers.id = worker_id WHERE kind <> 'incident' AND diat_folio = '' AND archived_at IS NULL`,
+    finding: `SELECT company_id, description, '/findings/' || id, due_date, NULL
+      FROM findings WHERE progress <> 'closed' AND withdrawn_at IS NULL AND due_date < $today::date`,
+    inspection: `SELECT sites.company_id, concat_ws(' · ', nullif(subject, ''), name), '/inspection-schedules', due_on, NULL
+      FROM inspection_schedules JOIN sites ON sites.id = site_id WHERE archived_at IS NULL AND due_on <= $today::date + ${DUE_SOON_DAYS}`,
+    committee: `SELECT company_id, name, '/committees/' || id, valid_until, NULL FROM committees
+      WHERE archived_at IS NULL AND valid_until <= ${soon} AND NOT EXISTS (SELECT FROM committees AS next
+        WHERE (next.company_id, next.site_id) IS NOT DISTINCT FROM (committees.company_id, committees.site_id)
+          AND next.archived_at IS NULL AND next.constituted_on >= committees.valid_until - ${NOTICE_DAYS})`,
+    matrix: `SELECT company_id, name, '/iper-matrices/' || id, review_on, NULL FROM iper_matrices WHERE archived_at IS NULL AND review_on <= ${soon}`,
+    document: `SELECT companies.id, title, '/documents/' || documents.id, review_on, NULL
+      FROM documents JOIN companies ON companies.org_id = documents.org_id AND companies.id = coalesce(company_id, companies.id)
+      WHERE archived_at IS NULL AND review_on <= ${soon}`,
+    signature: `SELECT company_id, CASE count(*) WHEN 1 THEN min(signer_name) || ': ' ELSE '' END || min(label),
+        CASE target_type ${Object.entries(signableRules)
+          .map(([kind, { collection }]) => `WHEN '${kind}' THEN '/${collection}/'`)
+          .join(' ')} END || target_id, NULL, NULL
+      FROM signature_requests WHERE state <> 'signed' GROUP BY company_id, target_type, target_id`,
+    ppe: `SELECT "companyId", "workerName" || ': ' || name, '/workers/' || "workerId", "dueOn", NULL FROM (${REPLACEMENTS_DUE}) AS due`,
+  };
+}
+
+function everything(call: Call): string {
+  return Object.entries(sources(call))
+    .map(
+      ([
+        kind,
+        source,
+      ]) => `SELECT '${kind}' AS kind, company_id, title, path, due_on::date AS "dueOn", due_at::timestamptz AS "dueAt"
+      FROM (${source}) AS line (company_id, title, path, due_on, due_at) WHERE company_id = ANY($companyIds)`,
+    )
+    .join(' UNION ALL ');
+}
+
+export async function attentionFor(call: Call, companyId: string): Promise<AttentionGroup[]> {
+  const rows = await sql<AttentionLine & { count: number }>(
+    call,
+    `SELECT kind, left(title, 160) AS title, path, "dueOn", to_json("dueAt" AT TIME ZONE 'UTC') #>> '{}' || 'Z' AS "dueAt", count::int FROM (
+       SELECT *, count(*) OVER (PARTITION BY kind), row_number() OVER (PARTITION BY kind ORDER BY "dueAt", "dueOn", path COLLATE "C")
+       FROM (${everything(call)}) AS lines
+     ) AS ranked WHERE row_number <= ${LINES_PER_KIND} ORDER BY array_position($kinds, kind), row_number`,
+    { companyIds: [companyId], today: chileDay(), kinds: Object.keys(attentionKinds) },
+  );
+  return [...groupBy(rows, ({ kind }) => kind)].map(([kind, lines]) => ({
+    kind,
+    count: lines[0]?.count ?? 0,
+    lines: lines.map(({ count: _count, ...line }) => line),
+  }));
+}
+
+/** By company id. A company with nothing waiting is left out. */
+export async function attentionCounts(call: Call): Promise<Record<string, number>> {
+  const companyIds = (await findAllOwned(call, Companies, { attributes: ['id'] })).map(({ id }) => id);
+  const rows = await sql<{ id: string; count: number }>(
+    call,
+    `SELECT company_id AS id, count(*)::int FROM (${everything(call)}) AS lines GROUP BY company_id`,
+    { companyIds, today: chileDay() },
+  );
+  return Object.fromEntries(rows.map(({ id, count }) => [id, count]));
+}
