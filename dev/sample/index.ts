@@ -7,6 +7,7 @@ import { loadAudits } from './audits';
 import { loadCommittee } from './committee';
 import { loadCompany, loadTeam, logins, profiles, type Sample } from './company';
 import { loadDocuments } from './documents';
+import { loadInspection } from './inspection';
 import { loadMatrix } from './matrix';
 import { loadWorkforce } from './workforce';
 
@@ -18,6 +19,7 @@ const loaders: ((sample: Sample) => Promise<void>)[] = [
   loadWorkforce,
   loadCommittee,
   loadAccidents,
+  loadInspection,
 ];
 
 /** Only into a database with no users, so that the known logins never appear beside someone's real data. */

@@ -3,6 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Bell from 'lucide-react-native/icons/bell';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -39,6 +40,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Maximize from 'lucide-react-native/icons/maximize';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Menu from 'lucide-react-native/icons/menu';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Minus from 'lucide-react-native/icons/minus';
@@ -100,12 +102,14 @@ export const icons = {
   next: ChevronRight,
   notApplicable: Minus,
   note: MessageSquareText,
+  notice: Megaphone,
   offline: CloudOff,
   paste: ClipboardPaste,
   people: Users,
   ppe: HardHat,
   previous: ChevronLeft,
   problem: CircleAlert,
+  programme: CalendarCheck,
   qr: QrCode,
   retry: RefreshCw,
   seal: ShieldCheck,

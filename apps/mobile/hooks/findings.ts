@@ -33,6 +33,7 @@ const listRules: ListRules<Finding> = {
   },
   searchText: (finding) => `${finding.description} ${finding.requirement}`,
   filters: {
+    group: ({ sourceType }, group) => (sourceType === 'programme') === (group === 'programme'),
     state: (finding, state) =>
       state === 'pending' ? finding.progress !== 'closed' : findingState(finding, today()) === state,
   },

@@ -2,9 +2,14 @@ import { router, type Href } from 'expo-router';
 import { appModules } from '@/constants/Modules';
 import { chooseCompany } from '@/services/session';
 
+function startOverAt(href: Href): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace(href);
+}
+
 /** Goes to a module, closing the records that are open over it. */
 export function openModule(href: Href): void {
-  if (router.canDismiss()) router.dismissTo(href);
+  if (router.canDismiss()) startOverAt(href);
   else router.navigate(href);
 }
 
@@ -17,8 +22,7 @@ export function goBack(parent: Href): void {
 /** Starts afresh at Home, so that no screen or filter of the last company remains. */
 export function enterCompany(companyId: string): void {
   chooseCompany(companyId);
-  if (router.canDismiss()) router.dismissAll();
-  router.replace('/');
+  startOverAt('/');
 }
 
 /** For a path that comes as data, which may or may not be a module's first screen. */

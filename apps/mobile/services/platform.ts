@@ -44,6 +44,8 @@ export interface Sharing {
   share: (file: OutgoingFile) => Promise<void>;
   /** Copies it where there is no share sheet. */
   shareLink: (url: string) => Promise<'shared' | 'copied'>;
+  /** Leaves a large file to the browser, which streams it to disk. */
+  downloadLink: (url: string) => Promise<void>;
   /** Only where saving is not part of the share sheet. */
   download?: (file: OutgoingFile) => Promise<void>;
 }

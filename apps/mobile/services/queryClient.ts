@@ -26,6 +26,9 @@ function paced(pauseMs: number, act: () => Promise<void>): () => void {
   return () => (state === 'idle' ? run() : void (state = 'asked'));
 }
 
+/** For the user's own desk work, such as publishing a matrix, which field work may need next. */
+export const refreshPackSoon = paced(3000, refreshFieldPack);
+
 const pacedRefreshes = [paced(1000, refreshReads), paced(60_000, refreshFieldPack)];
 
 /** For changes that colleagues make. */

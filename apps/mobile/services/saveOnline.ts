@@ -4,7 +4,7 @@ import type { Collection, RecordTypes } from '@/stores/records';
 import { currentUserId } from '@/stores/session';
 import { request } from './api';
 import { keepWritten } from './keptRecords';
-import { refreshReads } from './queryClient';
+import { refreshPackSoon, refreshReads } from './queryClient';
 
 export type Method = 'post' | 'patch' | 'delete';
 
@@ -25,6 +25,7 @@ export async function sendOnline<Reply>(
   unsettled.clear();
   await keep?.(reply);
   void refreshReads();
+  refreshPackSoon();
   return reply;
 }
 

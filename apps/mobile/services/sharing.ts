@@ -1,10 +1,11 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 import type { Sharing } from './platform';
 import { toast } from './toast';
 
 export const sharing: Sharing = {
+  downloadLink: (url) => Linking.openURL(url),
   shareLink: (url) => Share.share({ message: url }).then(() => 'shared'),
   async share({ name, mime, bytes }) {
     // The share sheet names a file after its path, so it gets a disposable copy.

@@ -2,10 +2,13 @@ import type {
   Accident,
   Alert,
   Audit,
+  Briefing,
   ChecklistTemplate,
   Committee,
   Company,
+  DocumentReceipt,
   Finding,
+  Handout,
   InspectionSchedule,
   Instant,
   IperMatrix,
@@ -16,10 +19,14 @@ import type {
   Person,
   PpeDelivery,
   PpeItem,
+  PublishedMatrix,
+  Readiness,
+  RiskNotice,
   Suggestions,
   TrainingSession,
   WitnessStatement,
   Worker,
+  WorkProgramme,
 } from '@treile/domain';
 import { create } from 'zustand';
 
@@ -28,11 +35,14 @@ export interface RecordTypes {
   accidents: Accident;
   alerts: Alert;
   audits: Audit;
+  briefings: Briefing & { id: string };
   'checklist-templates': ChecklistTemplate;
   committees: Committee;
   companies: Company;
+  'document-receipts': DocumentReceipt;
   documents: LibraryDocument;
   findings: Finding;
+  handouts: Handout;
   'inspection-schedules': InspectionSchedule;
   'iper-matrices': IperMatrix;
   'iper-suggestions': Suggestions;
@@ -41,11 +51,15 @@ export interface RecordTypes {
   minutes: Minutes;
   'ppe-deliveries': PpeDelivery;
   'ppe-items': PpeItem;
+  'published-matrices': PublishedMatrix;
+  readiness: Readiness;
   /** Answers of routes that work figures out, by their address. */
   readings: { id: string; value: unknown; readAt: Instant };
+  'risk-notices': RiskNotice;
   'training-sessions': TrainingSession;
   users: Person;
   'witness-statements': WitnessStatement;
+  'work-programmes': WorkProgramme;
   workers: Worker;
 }
 

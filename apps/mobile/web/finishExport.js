@@ -13,7 +13,7 @@ async function finishExport(directory) {
     maximumFileSizeToCacheInBytes: 10 * 2 ** 20,
     swDest: join(directory, 'sw.js'),
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(api|verify|sign)([/?]|$)/],
+    navigateFallbackDenylist: [/^\/(api|verify|sign|download)([/?]|$)/],
     importScripts: ['/openAlert.js'],
     skipWaiting: true,
     clientsClaim: true,

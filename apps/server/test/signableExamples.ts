@@ -1,4 +1,5 @@
 import { signableRules, type Role, type SignableKind, type SignableRecord } from '@treile/domain';
+import { makeSignature } from '../../../test/support/photos';
 import { deviceSignature, signOnDevice } from '../../../test/support/signing';
 import { staff, type Example, type Examples, type Organization } from './routeExample';
 
@@ -41,7 +42,8 @@ export function signableExamples(
       allowed: editors,
       async request(organization, caller) {
         const record = await pending(organization);
-        return { id: record.id, body: await deviceSignature(caller, organization.company, kind, record) };
+        const signature = await deviceSignature(organization.admin, organization.company, kind, record);
+        return { id: record.id, body: { ...signature, signatureKey: await caller.upload(await makeSignature()) } };
       },
       foreign: { 'body.content': 409 },
     },

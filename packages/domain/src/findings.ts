@@ -19,7 +19,9 @@ export type FindingState = keyof typeof findingStateLabels;
 /** How far the work has come. Overdue is never stored: it follows from the date. */
 export type FindingProgress = Exclude<FindingState, 'overdue'>;
 
-export type FindingSource = 'audit' | 'minutes' | 'alert' | 'investigation';
+export type FindingSource = 'audit' | 'minutes' | 'alert' | 'investigation' | 'programme';
+
+export const findingGroupLabels = { corrective: 'Medidas correctivas', programme: 'Medidas del programa' } as const;
 
 export interface Finding {
   id: string;
@@ -109,6 +111,7 @@ export const findingQuerySchema = listQuerySchema.shape({
   severity: field.choice(severityLabels),
   ownerId: field.id(),
   sourceId: field.id(),
+  group: field.choice(findingGroupLabels),
 });
 export type FindingQuery = InferType<typeof findingQuerySchema>;
 

@@ -26,6 +26,7 @@ const table = {
   documents: { read: everyone, edit: staff },
   imports: { run: staff },
   dashboard: { read: staff },
+  readiness: { read: staff, share: prevention },
 } satisfies Record<string, Record<string, Role[]>>;
 
 type Table = typeof table;

@@ -57,3 +57,7 @@ export function suggest(known: string[], typed: string): string[] {
   }
   return found;
 }
+
+export function formatSize(bytes: number): string {
+  return bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${formatNumber(bytes / 1e6)} MB`;
+}

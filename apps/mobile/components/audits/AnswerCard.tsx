@@ -3,12 +3,13 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoStrip } from '@/components/files/PhotoStrip';
 import { AssignmentDialog } from '@/components/findings/AssignmentDialog';
+import { ItemEvidence } from '@/components/readiness/ItemEvidence';
 import { Choices } from '@/components/ui/Choices';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { optionsOf } from '@/components/ui/options';
 import { SavingInput } from '@/components/ui/SavingInput';
 import { Touchable } from '@/components/ui/Touchable';
+import { optionsOf } from '@/components/ui/options';
 import type { IconName } from '@/constants/Icons';
 import { RADIUS, TOUCH } from '@/constants/Layout';
 import { resultTones } from '@/constants/Tones';
@@ -48,6 +49,7 @@ export const AnswerCard = memo(function AnswerCard({ auditId, item, number }: An
         </View>
       }
     >
+      <ItemEvidence itemId={item.id} />
       <Choices
         label="Respuesta"
         value={result}

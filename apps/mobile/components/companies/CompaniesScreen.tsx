@@ -60,12 +60,16 @@ export function CompaniesScreen(): ReactElement {
             <Card key={company.id} style={styles.company}>
               <Touchable role="link" onPress={() => enterCompany(company.id)} style={styles.choice}>
                 <CompanyLogo logoKey={company.logoKey} />
-                <TwoLines title={company.name} detail={describe(company)} />
-                <Column gap={4} style={{ alignItems: 'flex-end' }}>
-                  {company.id === currentId && <Badge label="Actual" tone="info" />}
-                  {company.id in waiting && (
-                    <Badge label={counted(waiting[company.id] ?? 0, 'pendiente')} tone="warning" />
-                  )}
+                <Column gap={4} grow>
+                  <Row>
+                    <TwoLines title={company.name} detail={describe(company)} />
+                  </Row>
+                  <Row wrap>
+                    {company.id === currentId && <Badge label="Actual" tone="info" />}
+                    {company.id in waiting && (
+                      <Badge label={counted(waiting[company.id] ?? 0, 'pendiente')} tone="warning" />
+                    )}
+                  </Row>
                 </Column>
               </Touchable>
               <IconButton

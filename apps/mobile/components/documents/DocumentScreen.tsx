@@ -1,19 +1,11 @@
-import {
-  documentKindLabels,
-  dotted,
-  formatDay,
-  formatInstant,
-  formatNumber,
-  type DocumentVersion,
-} from '@treile/domain';
+import { documentKindLabels, dotted, formatDay, formatInstant, formatSize, type DocumentVersion } from '@treile/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { shareAction, type StoredFile } from '@/components/files/fileActions';
 import { FileDialog } from '@/components/files/FileDialog';
+import { shareAction, type StoredFile } from '@/components/files/fileActions';
 import { Screen } from '@/components/shell/Screen';
 import { WaitingScreen } from '@/components/shell/WaitingScreen';
 import { TimelineCard } from '@/components/timeline/TimelineCard';
-import { archiveAction } from '@/components/ui/archiveAction';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
@@ -21,19 +13,17 @@ import { LinkCard } from '@/components/ui/LinkCard';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
+import { archiveAction } from '@/components/ui/archiveAction';
 import { useCan } from '@/hooks/account';
 import { useNames } from '@/hooks/companies';
 import { photographDocument } from '@/hooks/documents';
 import { useRecord } from '@/hooks/records';
 import { pickFiles, type PickedFile } from '@/services/uploads';
 import { DocumentDialog } from './DocumentDialog';
+import { Receipts } from './Receipts';
 import { UploadDialog } from './UploadDialog';
 
 const fileOf = ({ fileKey, fileName, mime }: DocumentVersion): StoredFile => ({ fileKey, name: fileName, mime });
-
-function formatSize(bytes: number): string {
-  return bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${formatNumber(bytes / 1e6)} MB`;
-}
 
 export function DocumentScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -92,6 +82,7 @@ export function DocumentScreen(): ReactElement {
             </LinkCard>
           ))}
         </Section>
+        {mayEdit && !document.archivedAt && <Receipts document={document} />}
       </Page>
       {viewed && <FileDialog file={fileOf(viewed)} onClose={() => setViewed(undefined)} />}
       {dialog === 'edit' && <DocumentDialog document={document} onClose={close} />}

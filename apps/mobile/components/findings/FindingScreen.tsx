@@ -27,6 +27,7 @@ const sources: Record<FindingSource, { label: string; path: string; permission: 
   audit: { label: 'Ver la auditoría', path: '/audits', permission: 'audits.read' },
   alert: { label: 'Ver la alerta', path: '/alerts', permission: 'alerts.oversee' },
   investigation: { label: 'Ver el accidente', path: '/accidents', permission: 'investigations.read' },
+  programme: { label: 'Ver el programa', path: '/work-programmes', permission: 'iper.read' },
   minutes: { label: 'Ver el acta', path: '/minutes', permission: 'committees.readAll' },
 };
 

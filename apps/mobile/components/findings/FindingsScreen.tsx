@@ -1,4 +1,4 @@
-import { findingStateLabels, formatDay, severityLabels, type Finding } from '@treile/domain';
+import { findingGroupLabels, findingStateLabels, formatDay, severityLabels, type Finding } from '@treile/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { NewAuditDialog } from '@/components/audits/NewAuditDialog';
@@ -8,10 +8,10 @@ import { Screen } from '@/components/shell/Screen';
 import { Badge } from '@/components/ui/Badge';
 import { FilterBar, type Filter } from '@/components/ui/FilterBar';
 import { FilterToggle } from '@/components/ui/FilterToggle';
-import { namedOptions, optionsOf } from '@/components/ui/options';
 import { RecordList } from '@/components/ui/RecordList';
 import type { TableColumn } from '@/components/ui/TableRow';
 import { TwoLines } from '@/components/ui/TwoLines';
+import { namedOptions, optionsOf } from '@/components/ui/options';
 import { severityTones } from '@/constants/Tones';
 import { useCan, useUser } from '@/hooks/account';
 import { useActivePeople, useCompanyId, useNames } from '@/hooks/companies';
@@ -31,6 +31,13 @@ const severityFilter: Filter = {
   label: 'Gravedad',
   all: 'Toda gravedad',
   options: optionsOf(severityLabels),
+};
+
+const groupFilter: Filter = {
+  name: 'group',
+  label: 'Origen',
+  all: 'Todo origen',
+  options: optionsOf(findingGroupLabels),
 };
 
 export function FindingsScreen(): ReactElement {
@@ -75,7 +82,7 @@ export function FindingsScreen(): ReactElement {
     >
       <FilterBar
         searchLabel="Buscar hallazgo"
-        filters={[stateFilter, severityFilter, useSiteFilter(), ...(seesAll ? [ownerFilter] : [])]}
+        filters={[stateFilter, severityFilter, useSiteFilter(), ...(seesAll ? [ownerFilter, groupFilter] : [])]}
       >
         {seesAll && <FilterToggle label="Míos" icon="user" name="ownerId" value={user.id} />}
       </FilterBar>

@@ -14,6 +14,8 @@ const kindIcons: Record<AttentionKind, IconName> = {
   claim: 'clock',
   finding: 'finding',
   inspection: 'audit',
+  programme: 'programme',
+  evaluation: 'programme',
   committee: 'people',
   matrix: 'table',
   document: 'file',

@@ -20,7 +20,7 @@ export function FigureCards({ dashboard, hoursPath }: FigureCardsProps): ReactEl
     auditCompliancePct: `/audits?state=signed&${period}`,
     trainingCompletionPct: '/training-gaps?lacks=session',
     preventionTrainingPct: '/training-gaps',
-    openActions: '/findings?state=pending',
+    openActions: '/findings?state=pending&group=corrective',
     openAlerts: '/alerts?state=pending',
   };
   return (

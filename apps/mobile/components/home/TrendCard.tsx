@@ -50,7 +50,7 @@ export function TrendCard({ trend }: TrendCardProps): ReactElement {
         aria-label={trend
           .map(({ month, [name]: value }) => `${formatMonth(month)}: ${value === null ? 'sin dato' : shown(value)}`)
           .join('; ')}
-        style={{ height: HEIGHT + 40, overflow: 'hidden' }}
+        style={{ height: HEIGHT + 40, overflow: 'hidden', paddingLeft: (slot * (1 - BAR_SHARE)) / 2 }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {width > 0 && (
@@ -62,7 +62,7 @@ export function TrendCard({ trend }: TrendCardProps): ReactElement {
             maxValue={1.15 * Math.max(1, ...bars.map(({ value }) => value))}
             barWidth={slot * BAR_SHARE}
             spacing={slot * (1 - BAR_SHARE)}
-            initialSpacing={(slot * (1 - BAR_SHARE)) / 2}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={3}
             barBorderTopRightRadius={3}

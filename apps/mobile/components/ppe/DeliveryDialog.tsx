@@ -1,11 +1,11 @@
 import { field } from '@treile/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { array, object } from 'yup';
 import { DateField } from '@/components/ui/DateField';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { CrewField } from '@/components/workers/CrewField';
 import { useCompanyId } from '@/hooks/companies';
+import { crewSchema, saveForEach } from '@/hooks/crew';
 import { useForm } from '@/hooks/form';
 import { openModule } from '@/hooks/navigation';
 import { deliverKit, useCatalogue, type Kit } from '@/hooks/ppe';
@@ -19,10 +19,7 @@ interface DeliveryDialogProps {
   onClose: () => void;
 }
 
-const schema = object({
-  workerIds: array().min(1, 'Elija a quién se entrega.'),
-  day: field.day().required('Indique la fecha.'),
-});
+const schema = crewSchema.shape({ day: field.day().required('Indique la fecha.') });
 
 export function DeliveryDialog({ workerId, itemNames = [], onClose }: DeliveryDialogProps): ReactElement {
   const roster = useRoster();
@@ -34,16 +31,7 @@ export function DeliveryDialog({ workerId, itemNames = [], onClose }: DeliveryDi
     draft: workerId ? undefined : `delivery/${companyId}`,
     initial: { workerIds: workerId ? [workerId] : [], kit, day: today() },
     async save({ day }): Promise<void> {
-      const ids = [];
-      for (const worker of crew) {
-        ids.push(
-          await deliverKit(worker, form.values.kit, catalogue, day).catch((error: unknown) => {
-            // Those who are saved leave the form, so that saving again doubles nobody.
-            form.set({ workerIds: crew.slice(crew.indexOf(worker)).map(({ id }) => id) });
-            throw error;
-          }),
-        );
-      }
+      const ids = await saveForEach(crew, (worker) => deliverKit(worker, form.values.kit, catalogue, day), form.set);
       onClose();
       if (ids.length === 1) router.push(`/ppe-deliveries/${ids[0]}`);
       else openModule('/ppe-deliveries');

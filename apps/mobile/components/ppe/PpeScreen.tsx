@@ -2,13 +2,12 @@ import { chileDay, counted, ppeRules, type PpeDelivery, type PpeReplacement } fr
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
-import { HandOverDialog } from '@/components/signing/HandOverDialog';
 import { SignableList, type SignableListing } from '@/components/signing/SignableList';
+import { UnsignedBatch } from '@/components/signing/UnsignedBatch';
 import { AboveList } from '@/components/ui/AboveList';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { useCompanyId } from '@/hooks/companies';
 import { isBlank, usePages, useUrlFilters } from '@/hooks/lists';
-import { useLocalRecords } from '@/hooks/records';
 import { signableListRules, useSignables } from '@/hooks/signables';
 import { DeliveryDialog } from './DeliveryDialog';
 
@@ -27,10 +26,7 @@ export function PpeScreen(): ReactElement {
   const companyId = useCompanyId();
   const deliveries = useSignables(ppeListing.rules, filters);
   const due = usePages<PpeReplacement>('/ppe-replacements', { companyId }).items.length;
-  const unsigned = useLocalRecords('ppe-deliveries').filter(
-    (each) => each.companyId === companyId && each.state !== 'signed',
-  );
-  const [dialog, setDialog] = useState<'deliver' | 'handOver'>();
+  const [dialog, setDialog] = useState<'deliver'>();
   const close = (): void => setDialog(undefined);
   const add = { label: 'Nueva entrega', icon: 'add' as const, onPress: () => setDialog('deliver') };
   return (
@@ -40,14 +36,7 @@ export function PpeScreen(): ReactElement {
       actions={[{ label: 'Catálogo', icon: 'list', onPress: () => router.push('/ppe-items') }]}
     >
       <AboveList>
-        {unsigned.length > 0 && (
-          <LinkCard
-            icon="sign"
-            title="Pasar el teléfono"
-            detail={counted(unsigned.length, 'entrega sin firmar', 'entregas sin firmar')}
-            onPress={() => setDialog('handOver')}
-          />
-        )}
+        <UnsignedBatch kind="ppe_delivery" />
         {due > 0 && (
           <LinkCard
             icon="retry"
@@ -63,13 +52,6 @@ export function PpeScreen(): ReactElement {
         empty={{ icon: 'ppe', text: 'Registre la entrega de EPP a una persona o a toda una cuadrilla.', action: add }}
       />
       {dialog === 'deliver' && <DeliveryDialog onClose={close} />}
-      {dialog === 'handOver' && (
-        <HandOverDialog
-          title={ppeRules.title}
-          records={unsigned.map(({ id }) => ({ kind: 'ppe_delivery', id }))}
-          onClose={close}
-        />
-      )}
     </Screen>
   );
 }

@@ -6,15 +6,16 @@ import { StatementView } from './StatementView';
 
 interface SignerDialogProps extends Signing {
   signer: SignatureRequest;
+  title?: string;
   onClose: () => void;
 }
 
-export function SignerDialog({ signer, onClose, ...signing }: SignerDialogProps): ReactElement {
+export function SignerDialog({ signer, title, onClose, ...signing }: SignerDialogProps): ReactElement {
   const content = contentFor(signing, signer);
   const rut = content.parties[signer.workerId ?? '']?.rut ?? signer.signerRut;
   return (
     <SignatureDialog
-      title={signableRules[signing.kind].title}
+      title={title ?? signableRules[signing.kind].title}
       signer={{ name: signer.signerName, rut }}
       onSign={(signature) => takeSignature(signing, signer, signature)}
       onClose={onClose}

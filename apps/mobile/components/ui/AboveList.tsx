@@ -1,6 +1,6 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useDesktop } from '@/hooks/appearance';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useDesktop, useGutter } from '@/hooks/appearance';
 import { Column } from './Column';
 
 interface AboveListProps {
@@ -9,15 +9,13 @@ interface AboveListProps {
 
 /** Cards between a screen's heading and its filters. It takes no room when there are none. */
 export function AboveList({ children }: AboveListProps): ReactElement | null {
-  const style = useDesktop() ? styles.desktop : styles.phone;
-  return Children.toArray(children).length === 0 ? null : (
-    <Column gap={8} style={style}>
+  const desktop = useDesktop();
+  // The empty view draws a gap only beside children that show something.
+  return (
+    <Column gap={12} style={{ paddingHorizontal: useGutter() }}>
+      {!desktop && <View />}
       {children}
+      {desktop && <View />}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  desktop: { paddingHorizontal: 24, paddingBottom: 16 },
-  phone: { paddingHorizontal: 16, paddingTop: 12 },
-});

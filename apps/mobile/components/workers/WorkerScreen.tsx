@@ -1,6 +1,8 @@
 import { dotted, formatDay, sexLabels } from '@treile/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { InformDialog } from '@/components/notices/InformDialog';
+import { noticeListing, receiptListing } from '@/components/notices/listings';
 import { DeliveryDialog } from '@/components/ppe/DeliveryDialog';
 import { ppeListing } from '@/components/ppe/PpeScreen';
 import { Screen } from '@/components/shell/Screen';
@@ -11,17 +13,20 @@ import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
+import { useCan } from '@/hooks/account';
 import { useNames } from '@/hooks/companies';
 import { useRecord } from '@/hooks/records';
 import { createOrEdit } from '@/services/saveOnline';
+import { FirstDayDialog } from './FirstDayDialog';
 import { WorkerDialog } from './WorkerDialog';
 import { WorkerRecords } from './WorkerRecords';
 
 export function WorkerScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: worker, ...loading } = useRecord('workers', id);
+  const mayShare = useCan('readiness.share');
   const nameOf = useNames();
-  const [dialog, setDialog] = useState<'edit' | 'ppe'>();
+  const [dialog, setDialog] = useState<'edit' | 'ppe' | 'inform' | 'firstDay'>();
   const close = (): void => setDialog(undefined);
   if (!worker) return <WaitingScreen title="Ficha" parent="/workers" {...loading} />;
   const { name, rut, position, siteId, email, phone, sex, hiredOn, active } = worker;
@@ -31,7 +36,13 @@ export function WorkerScreen(): ReactElement {
       subtitle={dotted(position, siteId && nameOf(siteId))}
       parent="/workers"
       actions={[{ label: 'Editar', icon: 'edit', onPress: () => setDialog('edit') }]}
+      primary={active && { label: 'Primer día', icon: 'sign', onPress: () => setDialog('firstDay') }}
       menu={[
+        mayShare && {
+          label: 'Carpeta de fiscalización',
+          icon: 'folder',
+          onPress: () => router.push(`/inspection-folders?workerId=${id}`),
+        },
         {
           label: active ? 'Desactivar' : 'Reactivar',
           icon: 'archive',
@@ -56,6 +67,13 @@ export function WorkerScreen(): ReactElement {
             }}
           />
         </Card>
+        <WorkerRecords
+          title="Información de riesgos"
+          worker={worker}
+          {...noticeListing}
+          action={active && { label: 'Informar', icon: 'add', onPress: () => setDialog('inform') }}
+        />
+        <WorkerRecords title="Documentos recibidos" worker={worker} {...receiptListing} />
         <WorkerRecords title="Capacitaciones" worker={worker} {...trainingListing} />
         <WorkerRecords
           title="EPP"
@@ -65,6 +83,8 @@ export function WorkerScreen(): ReactElement {
         />
       </Page>
       {dialog === 'edit' && <WorkerDialog worker={worker} onClose={close} />}
+      {dialog === 'inform' && <InformDialog workerIds={[id]} onClose={close} />}
+      {dialog === 'firstDay' && <FirstDayDialog worker={worker} onClose={close} />}
       {dialog === 'ppe' && <DeliveryDialog workerId={id} onClose={close} />}
     </Screen>
   );

@@ -5,6 +5,7 @@ import { auditWrites } from './audits';
 import { findingWrites } from './findings';
 import { iperWrites } from './iper';
 import type { WriteKind } from './kind';
+import { noticeWrites } from './notices';
 import { signableWrites } from './signables';
 import { witnessWrites } from './witnesses';
 import { workforceWrites } from './workforce';
@@ -16,6 +17,7 @@ export const writeKinds = {
   ...auditWrites,
   ...findingWrites,
   ...iperWrites,
+  ...noticeWrites,
   ...signableWrites,
   ...witnessWrites,
   ...workforceWrites,

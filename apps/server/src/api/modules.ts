@@ -9,6 +9,7 @@ import { committees } from './committees/routes';
 import { companies } from './companies/routes';
 import { dashboard } from './dashboard/routes';
 import { digest } from './digest/digest';
+import { documentReceipts } from './documents/receipts';
 import { documents } from './documents/routes';
 import { fieldPack } from './field-pack/routes';
 import { files } from './files/routes';
@@ -23,11 +24,15 @@ import type { ApiModule } from './module';
 import { ppeCatalogue } from './ppe/catalogue';
 import { ppeDeliveries } from './ppe/deliveries';
 import { proofs } from './proofs/routes';
+import { inspectionFolders } from './readiness/folder';
+import { readiness } from './readiness/routes';
+import { riskNotices } from './risk-notices/routes';
 import { signatureRequests } from './signatures/routes';
 import { sites } from './sites/routes';
 import { timeline } from './timeline/routes';
 import { trainingSessions } from './training-sessions/routes';
 import { users } from './users/routes';
+import { workProgrammes } from './work-programmes/routes';
 import { workers } from './workers/routes';
 
 export const modules: ApiModule[] = [
@@ -42,6 +47,7 @@ export const modules: ApiModule[] = [
   companies,
   dashboard,
   digest,
+  documentReceipts,
   documents,
   fieldPack,
   files,
@@ -55,10 +61,14 @@ export const modules: ApiModule[] = [
   ppeCatalogue,
   ppeDeliveries,
   proofs,
+  inspectionFolders,
+  readiness,
+  riskNotices,
   signatureRequests,
   sites,
   timeline,
   trainingSessions,
   users,
+  workProgrammes,
   workers,
 ];

@@ -4,9 +4,11 @@ import { chileDay, describeDeadline, type Day, type Instant } from '../dates';
 /** In the order in which they are shown. `list` is the screen that has all of a kind. */
 export const attentionKinds = {
   alert: { label: 'Alerta sin atender', heading: 'Alertas sin atender', list: '/alerts?state=open' },
-  claim: { label: 'Denuncia a la mutualidad', heading: 'DIAT y DIEP por enviar', list: '/accidents' },
+  claim: { label: 'Sin folio', heading: 'DIAT y DIEP por enviar', list: '/accidents' },
   finding: { label: 'Hallazgo', heading: 'Hallazgos vencidos', list: '/findings?state=overdue' },
   inspection: { label: 'Inspección', heading: 'Inspecciones programadas', list: '/inspection-schedules' },
+  programme: { label: 'Falta su programa aprobado', heading: 'Matrices sin programa', list: '/work-programmes' },
+  evaluation: { label: 'Evaluación del programa', heading: 'Programas por evaluar', list: '/work-programmes' },
   committee: { label: 'Vigencia del comité', heading: 'Comités por renovar', list: '/committees' },
   matrix: { label: 'Revisión de la matriz', heading: 'Matrices por revisar', list: '/iper-matrices' },
   document: { label: 'Revisión del documento', heading: 'Documentos por revisar', list: '/documents' },

@@ -48,8 +48,8 @@ export function ratesFor(period: Period, injuries: Injury[], exposure: Exposure,
   const lostDays = sumOf(measured, (injury) => injury.lostDays);
   const chargedDays = sumOf(measured, (injury) => injury.chargedDays);
   const hours = sumOf(months, (each) => (each.hours ?? 0) * shareOf(each.month, period, today));
-  const staffed = months.length > 0 && months.every(({ workers }) => workers !== null);
-  const averageWorkers = staffed ? sumOf(months, ({ workers }) => workers ?? 0) / months.length : null;
+  const staffed = months.filter(({ workers }) => workers !== null);
+  const averageWorkers = staffed.length > 0 ? sumOf(staffed, ({ workers }) => workers ?? 0) / staffed.length : null;
   const perMillionHours = (count: number): number | null =>
     hours > 0 && missingMonths.length === 0 ? (count * 1e6) / hours : null;
   return {

@@ -1,7 +1,10 @@
 import { partiesOf, partyName, type PartyLookup, type SignedContent } from '../signing';
 import { minutesRules } from './minutes';
 import { ppeRules } from './ppe';
+import { programmeRules } from './programme';
+import { receiptRules } from './receipt';
 import type { SignableRules, Signer, Statement, StatementSection } from './record';
+import { riskNoticeRules } from './riskNotice';
 import { trainingRules } from './training';
 import { witnessRules } from './witness';
 
@@ -10,6 +13,9 @@ const rules = {
   ppe_delivery: ppeRules,
   training_session: trainingRules,
   witness_statement: witnessRules,
+  risk_notice: riskNoticeRules,
+  document_receipt: receiptRules,
+  work_programme: programmeRules,
 };
 
 export type SignableKind = keyof typeof rules;

@@ -1,5 +1,6 @@
 import { accidentWording } from '../accidents/report';
 import { alertWording } from '../alerts';
+import { archiveWording } from '../archives';
 import { auditWording } from '../audits/wording';
 import { committeeWording, meetingWording } from '../committees';
 import { companyWording, siteWording } from '../companies';
@@ -9,6 +10,7 @@ import { exposureLabels } from '../indicators/hours';
 import { matrixWording } from '../iper/matrix';
 import { iperRowWording } from '../iper/row';
 import { scheduleWording } from '../schedules';
+import { briefingLabels } from '../signables/riskNotice';
 import { trainingWording } from '../signables/training';
 import { userWording } from '../team';
 import { counted } from '../text';
@@ -36,6 +38,11 @@ const wordings = {
   audit: auditWording,
   finding: findingWording,
   alert: alertWording,
+  risk_notice: { noun: 'la información de riesgos', fields: briefingLabels },
+  document_receipt: { noun: 'la recepción', fields: {} },
+  work_programme: { noun: 'el programa', fields: { approverName: 'Representante legal', evaluation: 'Evaluación' } },
+  inspection_folder: archiveWording('la carpeta'),
+  data_export: archiveWording('la exportación'),
   hours_worked: { noun: 'las horas del mes', fields: exposureLabels },
   accident: accidentWording,
   witness_statement: { noun: 'la declaración', fields: { name: 'Nombre' } },
@@ -56,6 +63,7 @@ const sharedSentences: Record<string, (noun: string, data: TimelineData) => stri
   signature_taken: (_noun, { signerName }) => `tomó en su equipo la firma de ${String(signerName)}`,
   link_sent: (_noun, { signerName }) => `pidió por enlace la firma de ${String(signerName)}`,
   declined: (_noun, { reason }) => `no quiso firmar: ${String(reason)}`,
+  evaluated: (noun) => `evaluó ${noun}`,
   moved: (noun) => `movió ${noun}`,
   sent: (noun) => `envió a firma ${noun}`,
   recalled: (noun) => `devolvió ${noun} a borrador, y anuló sus enlaces y firmas`,

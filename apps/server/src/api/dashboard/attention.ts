@@ -4,6 +4,7 @@ import {
   CLAIM_HOURS,
   DUE_SOON_DAYS,
   NOTICE_DAYS,
+  PROGRAMME_DAYS,
   signableRules,
   type AttentionGroup,
   type AttentionKind,
@@ -14,6 +15,7 @@ import type { Call } from '../../services/context';
 import { findAllOwned, groupBy } from '../../services/records';
 import { sql } from '../../services/sql';
 import { alertIsVisible } from '../alerts/queries';
+import { LAST_PUBLISHED } from '../iper-matrices/published';
 import { REPLACEMENTS_DUE } from '../ppe/replacements';
 
 const LINES_PER_KIND = 10;
@@ -31,6 +33,11 @@ function sources(call: Call): Record<AttentionKind, string> {
       FROM findings WHERE progress <> 'closed' AND withdrawn_at IS NULL AND due_date < $today::date`,
     inspection: `SELECT sites.company_id, concat_ws(' · ', nullif(subject, ''), name), '/inspection-schedules', due_on, NULL
       FROM inspection_schedules JOIN sites ON sites.id = site_id WHERE archived_at IS NULL AND due_on <= $today::date + ${DUE_SOON_DAYS}`,
+    programme: `SELECT matrix.company_id, matrix.name, '/work-programmes', chile_day(published_at) + ${PROGRAMME_DAYS}, NULL
+      FROM ${LAST_PUBLISHED} AND NOT EXISTS (SELECT FROM work_programmes WHERE matrix_version_id = last.id AND state = 'signed')`,
+    evaluation: `SELECT company_id, matrix_name, '/work-programmes/' || id, due, NULL
+      FROM work_programmes, LATERAL (SELECT (coalesce(evaluated_on, chile_day(signed_at)) + interval '1 year')::date AS due) AS yearly
+      WHERE superseded_at IS NULL AND due <= ${soon} AND matrix_version_id IN (SELECT last.id FROM ${LAST_PUBLISHED})`,
     committee: `SELECT company_id, name, '/committees/' || id, valid_until, NULL FROM committees
       WHERE archived_at IS NULL AND valid_until <= ${soon} AND NOT EXISTS (SELECT FROM committees AS next
         WHERE (next.company_id, next.site_id) IS NOT DISTINCT FROM (committees.company_id, committees.site_id)

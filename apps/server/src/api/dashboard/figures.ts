@@ -48,7 +48,7 @@ async function openWork(call: Call, companyId: string): Promise<OpenWork> {
        (SELECT count(*)::int AS "unsignedAudits" FROM audits WHERE company_id = $companyId AND state <> 'signed') AS unsigned,
        (SELECT count(*)::int AS "openActions", (count(*) FILTER (WHERE due_date < $today))::int AS "overdueActions",
           min(due_date) FILTER (WHERE due_date < $today) AS "oldestOverdueOn"
-        FROM findings WHERE company_id = $companyId AND progress <> 'closed' AND withdrawn_at IS NULL) AS actions,
+        FROM findings WHERE company_id = $companyId AND progress <> 'closed' AND withdrawn_at IS NULL AND source_type <> 'programme') AS actions,
        (SELECT count(*)::int AS "openAlerts", (count(*) FILTER (WHERE state = 'open'))::int AS "unattendedAlerts"
         FROM alerts WHERE company_id = $companyId AND state <> 'resolved' AND ${alertIsVisible(call)}) AS alerts`,
     { companyId, today: chileDay() },

@@ -62,8 +62,8 @@ export async function exposuresOf(
   ]);
   const entered = new Map(rows.map((row) => [row.month, row]));
   const valueOf = (month: Day, name: ExposureField): number | null => entered.get(month)?.[name] ?? null;
-  const declaredIn = (month: Day): number =>
-    (declared.findLast(({ since }) => monthOf(since) <= month) ?? declared[0])?.count ?? 0;
+  const declaredIn = (month: Day): number | null =>
+    (declared.findLast(({ since }) => monthOf(since) <= month) ?? declared[0])?.count ?? null;
   return {
     all: (month) => ({ hours: valueOf(month, 'hours'), workers: valueOf(month, 'workers') ?? declaredIn(month) }),
     female: (month) => ({ hours: valueOf(month, 'femaleHours'), workers: valueOf(month, 'femaleWorkers') }),

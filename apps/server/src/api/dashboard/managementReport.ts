@@ -76,10 +76,11 @@ function reportBody(dashboard: Dashboard, attention: AttentionGroup[]): Content[
     columnGap: 20,
     columns: names.map((name) => barChart(dashboard.trend, name)),
   });
+  // The report is passed around, so it names nobody who was hurt.
   const waiting = attention.map(({ kind, count, lines: [first] }) => [
     attentionKinds[kind].heading,
     formatNumber(count),
-    first ? dotted(abridge(first.title, 70), describeDue(first, now()).text) : '',
+    first ? dotted(kind !== 'claim' && abridge(first.title, 70), describeDue(first, now()).text) : '',
   ]);
   return [
     block.title(TITLE),

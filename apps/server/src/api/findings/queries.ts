@@ -68,7 +68,11 @@ export async function openFindings(call: Call, companyId: string): Promise<Findi
 export function listFindings(call: Call, { input }: Pick<Arguments<FindingQuery>, 'input'>): Promise<Page<Finding>> {
   return listPage(call, Findings, input, {
     equal: { ...pick(input, ['sourceId', 'siteId', 'severity', 'ownerId']), withdrawnAt: null },
-    where: [visibleTo(call), inState(input.state, chileDay())],
+    where: [
+      visibleTo(call),
+      inState(input.state, chileDay()),
+      input.group ? { sourceType: { [input.group === 'programme' ? Op.eq : Op.ne]: 'programme' } } : {},
+    ],
     search: "description || ' ' || requirement",
     sorts: {
       urgency: 'finding_urgency(progress, due_date)',

@@ -27,7 +27,7 @@ export const SignIns = defineTable('sign_ins', { ...owned, userId: column.id, ex
 export const SecretLinks = defineTable('secret_links', {
   tokenHash: column.text.key(),
   orgId: column.id,
-  purpose: column.choice<'recovery' | 'invite' | 'signature'>(),
+  purpose: column.choice<'recovery' | 'invite' | 'signature' | 'download'>(),
   targetId: column.id,
   expiresAt: column.instant,
   spentAt: column.instant.nullable(),

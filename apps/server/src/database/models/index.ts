@@ -9,6 +9,7 @@ export * from './documents';
 export * from './files';
 export * from './findings';
 export * from './hours';
+export * from './inspection';
 export * from './iper';
 export * from './proofs';
 export * from './signables';

@@ -1,3 +1,4 @@
+import { safeName } from '../archives';
 import type { Call } from '../context';
 import { storeBytes } from '../files/store';
 import type { SheetSpec } from './sheet';
@@ -10,7 +11,7 @@ export interface Export {
 
 /** The file is open only to the caller, until a record holds it. */
 export async function storeWorkbook(call: Call, title: string, sheets: SheetSpec[]): Promise<Export> {
-  const name = `${title.replace(/[\s\\/:*?"<>|]+/g, ' ').trim()}.xlsx`;
+  const name = `${safeName(title)}.xlsx`;
   const { id, mime } = await storeBytes(call, await call.services.spreadsheets.write(sheets), {
     name,
     uploaderId: call.user.id,

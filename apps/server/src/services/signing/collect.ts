@@ -53,6 +53,7 @@ export async function completeRecord(
   );
   await issueProof(work, kind, row, content, signatures);
   await row.update({ state: 'signed', signedAt: deviceAt }, { transaction });
+  await kind.onSigned?.(work, row);
   if (row.previousId)
     await kind.table.update({ supersededAt: deviceAt }, { where: { id: row.previousId }, transaction });
 }

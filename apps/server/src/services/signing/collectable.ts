@@ -2,7 +2,7 @@ import { signableRules, statementOf, type SignableKind, type SignedContent, type
 import type { Content } from 'pdfmake/interfaces';
 import type { ModelStatic } from 'sequelize';
 import type { SignableRow } from '../../database/models';
-import type { Scope, Services } from '../context';
+import type { Scope, Services, Work } from '../context';
 import * as block from '../pdf/blocks';
 import { textTable } from '../pdf/table';
 import type { Signable } from './signable';
@@ -15,6 +15,8 @@ export interface Collectable<Row extends SignableRow = SignableRow> extends Sign
   signers(scope: Scope, row: Row): Promise<Signer[]>;
   /** Each signs only their own part, and the record is sealed when someone closes it. Its PDF goes to none of them. */
   closedByHand?: boolean;
+  /** In the transaction of its last signature. */
+  onSigned?(work: Work, row: Row): Promise<void>;
 }
 
 export function collectableOf({ catalog }: Services, kind: SignableKind): Collectable {

@@ -1,0 +1,1 @@
+export { ProgrammesScreen as default } from '@/components/programmes/ProgrammesScreen';
