@@ -43,6 +43,7 @@ export async function devSettings(environment: NodeJS.ProcessEnv, smtpUrl: strin
     SMTP_URL: smtpUrl,
     MAIL_FROM: 'Treile <avisos@treile.test>',
     FILES_DIR: join(DATA_DIR, 'files'),
+    BACKUP_DIR: join(DATA_DIR, 'backups'),
     ...(await keptSeal()),
   });
   const database = new URL(settings.DATABASE_URL).pathname.slice(1) || 'treile_dev';

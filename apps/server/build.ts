@@ -6,6 +6,7 @@ await rm('dist', { recursive: true, force: true });
 await build({
   entryPoints: {
     main: 'src/main.ts',
+    backupCommand: 'src/backupCommand.ts',
     pdfWorker: 'src/services/pdf/worker.ts',
     sheetWorker: 'src/services/sheets/worker.ts',
   },

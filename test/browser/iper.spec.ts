@@ -135,6 +135,7 @@ test('the grid takes Tab, Enter and rows from Excel offline, and an overruled ed
     rows: [{ ...rows[0], controls: 'De un colega', editedAt: undefined }],
   });
   await context.setOffline(false);
+  await waitUntilSent(page);
   await expect(button(page, 'Controles: De un colega')).toBeVisible();
   expect(await hazardsOf(admin, id)).toBe('1,Ruido,Grúa,Barro');
 

@@ -45,6 +45,7 @@ export async function prepareInstallation(
       SMTP_URL: inbox.url,
       MAIL_FROM: 'Treile <avisos@treile.test>',
       FILES_DIR: filesDir,
+      BACKUP_DIR: join(directory, 'backups'),
       SEAL_P12_PATH: sealPath,
       SEAL_P12_PASSWORD: 'unset',
       ...given.env,

@@ -38,9 +38,11 @@ export async function makePhoto(seed: number | string = 0, { width = 1600, heigh
     .toBuffer();
 }
 
+const signatures: Promise<Buffer>[] = [];
+
 /** A scrawl on a transparent ground, as a signature pad exports it. Each seed gives another. */
 export function makeSignature(seed = 0): Promise<Buffer> {
   const stroke = `M40 170C90 20 150 10 130 110S70 200 170 120s40 70 100 0 30 60 90 5 60 30 ${120 + (seed % 80)} ${-30 - Math.floor(seed / 80)}M110 195l400-25`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="220"><path d="${stroke}" fill="none" stroke="#14212A" stroke-width="4" stroke-linecap="round"/></svg>`;
-  return sharp(Buffer.from(svg)).png().toBuffer();
+  return (signatures[seed] ??= sharp(Buffer.from(svg)).png().toBuffer());
 }

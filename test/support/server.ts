@@ -1,3 +1,4 @@
+import { daysFromNow } from '@treile/domain';
 import { pino } from 'pino';
 import { startServer, type Parts } from '../../apps/server/src/server';
 import type { Services } from '../../apps/server/src/services/context';
@@ -18,6 +19,7 @@ let renderer: Promise<PdfRenderer> | undefined;
 
 /** The real renderer is slow to start, so the first PDF starts it and it serves until the process ends. */
 const sharedRenderer: PdfRenderer = {
+  sealExpiresAt: daysFromNow(365),
   async render(request) {
     renderer ??= import('../../dev/pdf').then(({ startSourcePdfRenderer }) => startSourcePdfRenderer());
     return (await renderer).render(request);

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { config as loadEnvFile } from 'dotenv';
@@ -9,6 +10,8 @@ import { startPdfRenderer } from './services/pdf/renderer';
 import { spreadsheetsIn } from './services/sheets/spreadsheets';
 import { gatewaySms } from './services/sms';
 import { blame, readSettings, SettingsError } from './settings';
+
+const SHUTDOWN_MS = 25_000;
 
 async function main(): Promise<void> {
   loadEnvFile({ quiet: true });
@@ -26,7 +29,11 @@ async function main(): Promise<void> {
     webApp: exportedWebApp(fileURLToPath(new URL('../../mobile/dist', import.meta.url))),
   });
   logger.info(`Treile is listening on ${settings.HOST}:${server.port}`);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  // Whatever is cut short is sent again by its device, or run again as a job.
+  setTimeout(() => process.exit(1), SHUTDOWN_MS).unref();
+  await server.stop();
+  logger.info('Treile has stopped');
 }
 
 main().catch((error: unknown) => {

@@ -5,7 +5,6 @@ import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import compression from 'compression';
 import express, { type Express, type Request, type RequestHandler } from 'express';
-import type { Runner } from 'graphile-worker';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { unconfirmedNotices } from './api/alerts/notices';
@@ -13,11 +12,12 @@ import { modules } from './api/modules';
 import { connect, migrate } from './database/connection';
 import { apiRouter } from './http/apiRouter';
 import { serveLive } from './http/liveSocket';
+import { openApiRoute } from './http/openApi';
 import { publicPages } from './pages/router';
 import type { Catalog, Services } from './services/context';
 import { incomingDir } from './services/files/store';
-import { runJobs } from './services/jobs';
-import { blame, type Settings } from './settings';
+import { runJobs } from './services/jobRunner';
+import { blame, placesIn, type Settings } from './settings';
 
 /** What an entry point hands in. */
 export interface Parts extends Pick<Services, 'mailer' | 'sms' | 'pdf' | 'spreadsheets' | 'logger'> {
@@ -56,7 +56,8 @@ function buildApp(services: Services, { TRUST_PROXY }: Settings, webApp?: Reques
   app.use(
     pinoHttp({
       logger: services.logger,
-      genReqId: () => randomUUID(),
+      genReqId: (_request, response) =>
+        String(response.setHeader('X-Request-Id', randomUUID()).getHeader('X-Request-Id')),
       serializers: {
         req: ({ id, method, url }: Request) => ({ id, method, path: loggedPath(url) }),
         res: ({ statusCode }: { statusCode: number }) => ({ statusCode }),
@@ -64,13 +65,8 @@ function buildApp(services: Services, { TRUST_PROXY }: Settings, webApp?: Reques
     }),
   );
   app.use(helmet(), compression());
-  app.use(
-    '/api',
-    apiRouter(
-      services,
-      modules.flatMap((module) => module.routes),
-    ),
-  );
+  const routes = modules.flatMap((module) => module.routes);
+  app.use('/api', apiRouter(services, [...routes, openApiRoute(routes)]));
   app.use(publicPages(services));
   if (webApp) app.use(webApp);
   return app;
@@ -85,14 +81,14 @@ export async function startServer(settings: Settings, { webApp, ...parts }: Part
     catalog,
     publicUrl: settings.PUBLIC_URL,
     jwtSecret: settings.JWT_SECRET,
-    filesDir: settings.FILES_DIR,
+    ...placesIn(settings),
   };
   const http = createServer();
-  let runner: Runner | undefined;
+  let stopJobs: (() => Promise<void>) | undefined;
   let stopLive: (() => Promise<void>) | undefined;
 
   async function stop(): Promise<void> {
-    await Promise.all([once(http.close(), 'close'), runner?.stop(), stopLive?.()]);
+    await Promise.all([once(http.close(), 'close'), stopJobs?.(), stopLive?.()]);
     parts.mailer.close();
     await Promise.all([parts.pdf.close(), parts.spreadsheets.close(), db.close()]);
   }
@@ -102,13 +98,12 @@ export async function startServer(settings: Settings, { webApp, ...parts }: Part
     await mkdir(incomingDir(services), { recursive: true }).catch(blame('FILES_DIR'));
     await db.authenticate().catch(blame('DATABASE_URL'));
     await migrate(db);
-    runner = await runJobs(
+    stopJobs = await runJobs(
       services,
-      settings.DATABASE_URL,
       modules.flatMap((module) => module.jobs ?? []),
       modules.flatMap((module) => module.routines ?? []),
     );
-    stopLive = serveLive(http, services, settings.DATABASE_URL, unconfirmedNotices);
+    stopLive = serveLive(http, services, unconfirmedNotices);
     await once(http.listen(settings.PORT, settings.HOST), 'listening').catch(blame('HOST and PORT'));
   } catch (error) {
     await stop();

@@ -1,4 +1,5 @@
 /// <reference types="vite/types/importMeta.d.ts" />
+import { randomUUID } from 'node:crypto';
 import { isId } from '@treile/domain';
 import { beforeAll, describe, expect, test } from 'vitest';
 import type { SchemaFieldDescription } from 'yup';
@@ -6,6 +7,7 @@ import { Client, fileForm, logIn, register, type Account } from '../../../test/s
 import { createCompany, createUser } from '../../../test/support/records';
 import { modules } from '../src/api/modules';
 import type { Route } from '../src/http/endpoint';
+import { malformedBodies, PLANTED_ID, PLANTED_YEAR, serverOwned, withValue } from './malformed';
 import { everyone, type Example, type ExampleRequest, type Examples, type Organization } from './routeExample';
 import { useServer } from './useServer';
 
@@ -17,7 +19,9 @@ const routes = modules.flatMap((module) => module.routes);
 
 // The walk signs hundreds of records and reads none of their PDFs.
 const server = useServer({
-  parts: { pdf: { render: async () => Buffer.from('%PDF-1.7'), close: async () => undefined } },
+  parts: {
+    pdf: { sealExpiresAt: '2100-01-01', render: async () => Buffer.from('%PDF-1.7'), close: async () => undefined },
+  },
 });
 let ours: Organization, theirs: Organization;
 
@@ -46,12 +50,7 @@ function idPlacesOf(schema: SchemaFieldDescription, place: string): string[] {
   if ('fields' in schema)
     return Object.entries(schema.fields).flatMap(([key, inner]) => idPlacesOf(inner, `${place}.${key}`));
   if ('innerType' in schema) return [schema.innerType ?? []].flat().flatMap((inner) => idPlacesOf(inner, `${place}.0`));
-  return 'meta' in schema && schema.meta?.isId ? [place] : [];
-}
-
-function withValue(source: any, [key, ...rest]: string[], value: unknown): any {
-  if (key === undefined) return value;
-  return Object.assign(Array.isArray(source) ? [] : {}, source, { [key]: withValue(source[key], rest, value) });
+  return 'meta' in schema && schema.meta?.format === 'uuid' ? [place] : [];
 }
 
 function send(client: Client, route: Route, { id = '', query, body, file }: ExampleRequest) {
@@ -62,17 +61,47 @@ function send(client: Client, route: Route, { id = '', query, body, file }: Exam
 
 /** Entries that people wrote. Jobs add theirs at any time. */
 function entryCount() {
-  return server.database.query('SELECT count(*) FROM timeline_entries WHERE actor_id IS NOT NULL');
+  return server.services.db.query('SELECT count(*) FROM timeline_entries WHERE actor_id IS NOT NULL', { plain: true });
 }
 
 function walk(route: Route, { allowed, hiddenFrom, request, newIds, foreign = {}, signsOut }: Example) {
   const success = route.status ?? 200;
   const build = async (organization: Organization, caller = organization.admin) =>
     (await request?.(organization, caller)) ?? {};
+  // A refusal uses nothing up, so one request serves for all of them.
+  const spare = oncePer(build);
 
   test(allowed === 'public' ? 'needs no token' : 'refuses a caller with no token', async () => {
-    const { status } = await send(new Client(server.url), route, await build(ours));
+    const { status } = await send(new Client(server.url), route, await spare(ours));
     expect(allowed === 'public' ? [success, 400] : [401]).toContain(status);
+  });
+  test('gives no 500 for malformed input, and changes nothing when it refuses', async () => {
+    const caller = signsOut ? await logIn(server.url, ours.admin.user.email) : ours.admin;
+    const good = await build(ours, caller);
+    const names = Object.keys(route.schema?.fields ?? {});
+    if (route.method === 'get') {
+      for (const name of names)
+        expect(
+          (await send(caller, route, { ...good, query: { ...good.query, [name]: "a\0'$1" } })).status,
+          name,
+        ).toBeLessThan(500);
+      return;
+    }
+    for (const body of malformedBodies(good.body ?? {}, names, routes.indexOf(route))) {
+      const before = await entryCount();
+      const headers = {
+        authorization: `Bearer ${caller.token}`,
+        'content-type': 'application/json',
+        'idempotency-key': randomUUID(),
+      };
+      const reply = await fetch(`${server.url}/api${route.path.replace(':id', good.id ?? '')}`, {
+        method: route.method.toUpperCase(),
+        headers,
+        body,
+      });
+      expect(reply.status, `${body.slice(0, 600)} ${(await reply.text()).slice(0, 80)}`).toBeLessThan(500);
+      if (!reply.ok) expect(await entryCount()).toEqual(before);
+    }
   });
   if (allowed === 'public') return;
 
@@ -81,8 +110,14 @@ function walk(route: Route, { allowed, hiddenFrom, request, newIds, foreign = {}
     const expected = allowed.includes(role) ? success : refusal;
     test(`answers ${expected} to ${role}`, async () => {
       const caller = signsOut ? await logIn(server.url, ours[role].user.email) : ours[role];
-      const { status, body } = await send(caller, route, await build(ours, caller));
+      const good = await (expected === success ? build(ours, caller) : spare(ours));
+      const planted =
+        route.method === 'get' || route.multipart ? good : { ...good, body: { ...good.body, ...serverOwned } };
+      const { status, body } = await send(caller, route, planted);
       expect(status, body.message).toBe(expected);
+      expect(JSON.stringify(body), 'server-owned fields are ignored').not.toMatch(
+        new RegExp(`${PLANTED_ID}|"${PLANTED_YEAR}`),
+      );
     });
   }
 
@@ -91,7 +126,7 @@ function walk(route: Route, { allowed, hiddenFrom, request, newIds, foreign = {}
   if (places.length === 0) return;
 
   test("neither shows nor changes another organization's records, whichever id is theirs", async () => {
-    const [own, other] = await Promise.all([build(ours), build(theirs)]);
+    const [own, other] = await Promise.all([spare(ours), build(theirs)]);
     const theirIds = new Map(idsIn(other));
     expect([...theirIds.keys()], 'the example must fill every id').toEqual(expect.arrayContaining(places));
     if (newIds) {

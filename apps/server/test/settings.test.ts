@@ -14,6 +14,7 @@ const complete = {
   SMTP_URL: 'smtps://mail.example',
   MAIL_FROM: 'Treile <avisos@treile.example>',
   FILES_DIR: 'files',
+  BACKUP_DIR: 'backups',
   SEAL_P12_PATH: thisFile,
   SEAL_P12_PASSWORD: 'secret',
 };

@@ -69,7 +69,7 @@ export const field = {
       cleaned((value) => value.toLowerCase() || null),
       isId,
       'El identificador no es válido.',
-    ).meta({ isId: true }),
+    ).meta({ format: 'uuid' }),
 
   rut: (): StringSchema =>
     checked(
@@ -95,14 +95,14 @@ export const field = {
       cleaned((value) => value || null),
       isDay,
       'Indique una fecha válida.',
-    ),
+    ).meta({ format: 'date' }),
 
   instant: (): StringSchema =>
     checked(
       cleaned((value) => (isInstant(value) ? new Date(value).toISOString() : value || null)),
       isInstant,
       'Indique una fecha y hora válidas.',
-    ),
+    ).meta({ format: 'date-time' }),
 
   count: (max: number): NumberSchema =>
     number()

@@ -57,4 +57,5 @@ export * from './team';
 export * from './text';
 export * from './timeline/describe';
 export * from './timeline/entry';
+export * from './upkeep';
 export * from './workers';

@@ -19,6 +19,7 @@ const table = {
   findings: { read: everyone, readAll: staff, workOnOwn: everyone, edit: prevention },
   alerts: { follow: everyone, raise: staff, oversee: prevention },
   investigations: { read: staff, edit: prevention },
+  organization: { keep: ['admin'] },
   users: { edit: ['admin'] },
   workers: { read: staff, edit: staff },
   committees: { read: everyone, readAll: staff, seat: staff, edit: prevention },

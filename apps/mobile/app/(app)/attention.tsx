@@ -1,1 +1,3 @@
-export { AttentionScreen as default } from '@/components/home/AttentionScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('AttentionScreen');

@@ -1,1 +1,3 @@
-export { HoursScreen as default } from '@/components/hours/HoursScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('HoursScreen');

@@ -1,1 +1,3 @@
-export { FoldersScreen as default } from '@/components/readiness/FoldersScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('FoldersScreen');

@@ -1,1 +1,3 @@
-export { SchedulesScreen as default } from '@/components/schedules/SchedulesScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('SchedulesScreen');

@@ -1,1 +1,3 @@
-export { CatalogueScreen as default } from '@/components/ppe/CatalogueScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('CatalogueScreen');

@@ -1,1 +1,3 @@
-export { ReplacementsScreen as default } from '@/components/ppe/ReplacementsScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('ReplacementsScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('SettingsScreen');

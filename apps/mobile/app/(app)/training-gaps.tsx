@@ -1,1 +1,3 @@
-export { TrainingGapsScreen as default } from '@/components/training/TrainingGapsScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('TrainingGapsScreen');

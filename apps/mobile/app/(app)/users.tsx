@@ -1,1 +1,3 @@
-export { UsersScreen as default } from '@/components/settings/UsersScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('UsersScreen');

@@ -9,6 +9,7 @@ import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { Row } from '@/components/ui/Row';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Touchable } from '@/components/ui/Touchable';
 import { TwoLines } from '@/components/ui/TwoLines';

@@ -4,6 +4,7 @@ import { NewAuditDialog } from '@/components/audits/NewAuditDialog';
 import { SiteDialog } from '@/components/companies/SiteDialog';
 import { exportAction } from '@/components/files/fileActions';
 import { DueInspections } from '@/components/schedules/DueInspections';
+import { HealthNotice } from '@/components/settings/HealthNotice';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
@@ -45,6 +46,7 @@ export function HomeScreen(): ReactElement {
             actions={[{ label: 'Agregar centro de trabajo', icon: 'add', onPress: () => setDialog('site') }]}
           />
         )}
+        <HealthNotice />
         <StaleNote since={staleSince} />
         <AttentionSummary />
         <Row wrap gap={0}>

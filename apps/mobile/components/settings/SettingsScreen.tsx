@@ -14,6 +14,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { optionsOf } from '@/components/ui/options';
 import { askToSignOut, saveProfile, useCan, useOrganization, useUser } from '@/hooks/account';
 import { toast } from '@/services/toast';
+import { HealthNotice } from './HealthNotice';
 import { PasswordDialog } from './PasswordDialog';
 import { ProfileDialog } from './ProfileDialog';
 
@@ -60,6 +61,13 @@ export function SettingsScreen(): ReactElement {
               detail="Invite a su equipo y decida qué puede hacer"
               onPress={() => router.push('/users')}
             />
+            <LinkCard
+              icon="seal"
+              title="Respaldo e integridad"
+              detail="Revise el historial y exporte todos sus datos"
+              onPress={() => router.push('/safekeeping')}
+            />
+            <HealthNotice />
           </Section>
         )}
         <ButtonRow actions={[{ label: 'Cerrar sesión', icon: 'signOut', onPress: askToSignOut }]} />

@@ -21,6 +21,8 @@ import { inspectionSchedules } from './inspection-schedules/routes';
 import { invites } from './invites/routes';
 import { iperMatrices } from './iper-matrices/routes';
 import type { ApiModule } from './module';
+import { dataExports } from './organization/dataExport';
+import { integrity } from './organization/integrity';
 import { ppeCatalogue } from './ppe/catalogue';
 import { ppeDeliveries } from './ppe/deliveries';
 import { proofs } from './proofs/routes';
@@ -58,6 +60,8 @@ export const modules: ApiModule[] = [
   inspectionSchedules,
   invites,
   iperMatrices,
+  dataExports,
+  integrity,
   ppeCatalogue,
   ppeDeliveries,
   proofs,

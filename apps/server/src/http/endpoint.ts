@@ -22,6 +22,9 @@ export interface Route {
   /** Checks the query of a GET and the body of anything else. */
   schema?: AnyObjectSchema;
   status?: number;
+  /** The optional headers that it reads. */
+  headers?: string[];
+  multipart?: boolean;
   answer: (services: Services, request: Request, response: Response) => Promise<unknown>;
 }
 
@@ -106,6 +109,7 @@ export function write<Schema extends AnyObjectSchema>(
 ): Route {
   return {
     ...route,
+    headers: [apiHeaders.idempotencyKey, apiHeaders.deviceTime],
     async answer(services, request, response) {
       const call = await admit(services, request, route);
       await readBody(request, response);
@@ -139,6 +143,7 @@ export function upload<Schema extends AnyObjectSchema>(
   return {
     ...route,
     method: 'post',
+    multipart: true,
     async answer(services, request, response) {
       const call = await admit(services, request, route);
       const receive = multer({

@@ -36,12 +36,12 @@ function attend(services: Services, hub: LiveHub, socket: WebSocket): void {
 export function serveLive(
   http: Server,
   services: Services,
-  databaseUrl: string,
+
   unconfirmed: NoticeSource,
 ): () => Promise<void> {
   const hub = new LiveHub(services, unconfirmed);
   const sockets = new WebSocketServer({ noServer: true, maxPayload: 2048 });
-  const stopListening = listenForNews(databaseUrl, services.logger, hub);
+  const stopListening = listenForNews(services.databaseUrl, services.logger, hub);
   http.on('upgrade', (request, connection, head) => {
     if (request.url === '/api/live')
       sockets.handleUpgrade(request, connection, head, (socket) => attend(services, hub, socket));

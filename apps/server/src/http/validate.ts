@@ -3,8 +3,19 @@ import { Problem, problems } from '../services/problem';
 
 const MAX_FIELDS_REPORTED = 50;
 
+const MAX_DEPTH = 20;
+
+function nestsTooDeep(value: unknown, room = MAX_DEPTH): boolean {
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    (room === 0 || Object.values(value).some((inner) => nestsTooDeep(inner, room - 1)))
+  );
+}
+
 /** Casts `input` with a shared schema, dropping fields that the schema does not name. */
 export function validate<Schema extends AnyObjectSchema>(schema: Schema, input: unknown): InferType<Schema> {
+  if (nestsTooDeep(input)) throw problems.invalid('La solicitud tiene demasiados niveles.');
   try {
     return schema.validateSync(input ?? {}, {
       stripUnknown: true,

@@ -1,6 +1,7 @@
 import type { EntityType, Instant, Permission, TimelineData, User } from '@treile/domain';
 import type { Logger } from 'pino';
 import type { Sequelize, Transaction } from 'sequelize';
+import type { BackupPlaces } from './backups/layout';
 import type { Audience } from './live/news';
 import type { Mailer } from './mail/mailer';
 import type { PdfRenderer } from './pdf/request';
@@ -24,11 +25,10 @@ export interface Catalog {
   fieldPack: Record<string, PackPart>;
 }
 
-export interface Services {
+export interface Services extends BackupPlaces {
   db: Sequelize;
   publicUrl: string;
   jwtSecret: string;
-  filesDir: string;
   mailer: Mailer;
   /** Absent when the operator has set no gateway. */
   sms?: Sms;

@@ -1,4 +1,3 @@
-import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
 import type { Scope, Services } from './context';
 import { sql } from './sql';
 
@@ -16,7 +15,7 @@ export interface Routine {
   run: (services: Services) => Promise<void>;
 }
 
-interface Payload {
+export interface JobPayload {
   orgId: string;
   recordId: string;
 }
@@ -50,30 +49,4 @@ export async function failingJobs(scope: Scope, job: Job, recordIds: string[]): 
     { name: job.name, recordIds },
   );
   return new Set(rows.map((row) => row.id));
-}
-
-export function runJobs(
-  services: Services,
-  connectionString: string,
-  jobs: Job[],
-  routines: Routine[],
-): Promise<Runner> {
-  const tasks: [string, Task][] = [
-    ...jobs.map(({ name, run }): [string, Task] => [
-      name,
-      (payload) => run({ services, orgId: (payload as Payload).orgId }, (payload as Payload).recordId),
-    ]),
-    ...routines.map(({ name, run }): [string, Task] => [name, () => run(services)]),
-  ];
-  return run({
-    connectionString,
-    concurrency: 4,
-    maxPoolSize: 4,
-    noHandleSignals: true,
-    taskList: Object.fromEntries(tasks),
-    parsedCronItems: parseCronItems(
-      routines.map(({ name, match }) => ({ task: name, match, options: { backfillPeriod: 0, jobKey: name } })),
-    ),
-    logger: new Logger(() => (level, message) => services.logger[level === 'error' ? 'error' : 'debug'](message)),
-  });
 }

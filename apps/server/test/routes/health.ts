@@ -1,5 +1,9 @@
-import { type Examples } from '../routeExample';
+import { archiveExamples } from '../archiveExamples';
+import type { Examples } from '../routeExample';
 
 export const examples: Examples = {
   'GET /health': { allowed: 'public' },
+  'GET /organization/integrity': { allowed: ['admin'] },
+  'POST /organization/integrity': { allowed: ['admin'] },
+  ...archiveExamples('/data-exports', ['admin']),
 };

@@ -102,8 +102,8 @@ export const auditCreateSchema = auditFormSchema.shape({
   companyId: field.id().required(),
   title: field.text(),
   startedAt: field.instant(),
-  scheduleId: field.id(),
-  scheduledFor: field.day(),
+  scheduleId: field.id().nullable(),
+  scheduledFor: field.day().nullable(),
   items: checklistItemsSchema,
   answers: answerEdits,
 });

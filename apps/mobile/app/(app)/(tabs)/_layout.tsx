@@ -1,1 +1,3 @@
-export { ModuleTabs as default } from '@/components/shell/ModuleTabs';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('ModuleTabs');

@@ -1,1 +1,3 @@
-export { AccidentsScreen as default } from '@/components/accidents/AccidentsScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('AccidentsScreen');

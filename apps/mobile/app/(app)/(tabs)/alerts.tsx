@@ -1,1 +1,3 @@
-export { AlertsScreen as default } from '@/components/alerts/AlertsScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('AlertsScreen');

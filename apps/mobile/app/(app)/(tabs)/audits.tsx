@@ -1,1 +1,3 @@
-export { AuditsScreen as default } from '@/components/audits/AuditsScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('AuditsScreen');

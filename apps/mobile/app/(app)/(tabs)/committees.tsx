@@ -1,1 +1,3 @@
-export { CommitteesScreen as default } from '@/components/committees/CommitteesScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('CommitteesScreen');

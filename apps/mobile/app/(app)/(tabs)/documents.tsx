@@ -1,1 +1,3 @@
-export { DocumentsScreen as default } from '@/components/documents/DocumentsScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('DocumentsScreen');

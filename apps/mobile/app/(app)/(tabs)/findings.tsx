@@ -1,1 +1,3 @@
-export { FindingsScreen as default } from '@/components/findings/FindingsScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('FindingsScreen');

@@ -1,1 +1,3 @@
-export { HomeScreen as default } from '@/components/home/HomeScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('HomeScreen');

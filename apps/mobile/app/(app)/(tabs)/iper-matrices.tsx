@@ -1,1 +1,3 @@
-export { MatricesScreen as default } from '@/components/iper/MatricesScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('MatricesScreen');

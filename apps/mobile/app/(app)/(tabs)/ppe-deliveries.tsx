@@ -1,1 +1,3 @@
-export { PpeScreen as default } from '@/components/ppe/PpeScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('PpeScreen');

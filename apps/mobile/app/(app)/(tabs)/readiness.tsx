@@ -1,1 +1,3 @@
-export { ReadinessScreen as default } from '@/components/readiness/ReadinessScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('ReadinessScreen');

@@ -1,1 +1,3 @@
-export { PendingSignaturesScreen as default } from '@/components/signing/PendingSignaturesScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('PendingSignaturesScreen');

@@ -1,1 +1,3 @@
-export { TrainingsScreen as default } from '@/components/training/TrainingsScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('TrainingsScreen');

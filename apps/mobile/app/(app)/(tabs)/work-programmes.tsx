@@ -1,1 +1,3 @@
-export { ProgrammesScreen as default } from '@/components/programmes/ProgrammesScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('ProgrammesScreen');

@@ -1,1 +1,3 @@
-export { WorkersScreen as default } from '@/components/workers/WorkersScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('WorkersScreen');

@@ -1,1 +1,3 @@
-export { AccidentScreen as default } from '@/components/accidents/AccidentScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('AccidentScreen');

@@ -1,1 +1,3 @@
-export { AlertScreen as default } from '@/components/alerts/AlertScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('AlertScreen');

@@ -1,1 +1,3 @@
-export { AuditScreen as default } from '@/components/audits/AuditScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('AuditScreen');

@@ -1,1 +1,3 @@
-export { CauseTreeScreen as default } from '@/components/accidents/CauseTreeScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('CauseTreeScreen');

@@ -1,1 +1,3 @@
-export { TemplatesScreen as default } from '@/components/checklists/TemplatesScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('TemplatesScreen');

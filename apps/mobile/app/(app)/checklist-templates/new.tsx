@@ -1,1 +1,3 @@
-export { NewTemplateScreen as default } from '@/components/checklists/TemplateScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('NewTemplateScreen');

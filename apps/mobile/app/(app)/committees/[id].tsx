@@ -1,1 +1,3 @@
-export { CommitteeScreen as default } from '@/components/committees/CommitteeScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('CommitteeScreen');

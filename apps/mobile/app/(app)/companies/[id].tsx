@@ -1,1 +1,3 @@
-export { CompanyScreen as default } from '@/components/companies/CompanyScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('CompanyScreen');

@@ -1,1 +1,3 @@
-export { CompaniesScreen as default } from '@/components/companies/CompaniesScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('CompaniesScreen');

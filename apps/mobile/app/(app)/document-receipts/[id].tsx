@@ -1,1 +1,3 @@
-export { ReceiptScreen as default } from '@/components/documents/ReceiptScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('ReceiptScreen');

@@ -1,1 +1,3 @@
-export { DocumentScreen as default } from '@/components/documents/DocumentScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('DocumentScreen');

@@ -1,1 +1,3 @@
-export { FindingScreen as default } from '@/components/findings/FindingScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('FindingScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/components/imports/ImportScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('ImportScreen');

@@ -1,1 +1,3 @@
-export { MatrixScreen as default } from '@/components/iper/MatrixScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('MatrixScreen');

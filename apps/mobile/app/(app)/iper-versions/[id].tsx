@@ -1,1 +1,3 @@
-export { VersionScreen as default } from '@/components/iper/VersionScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('VersionScreen');

@@ -1,1 +1,3 @@
-export { MeetingScreen as default } from '@/components/committees/MeetingScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('MeetingScreen');

@@ -1,1 +1,3 @@
-export { MinutesScreen as default } from '@/components/committees/MinutesScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('MinutesScreen');

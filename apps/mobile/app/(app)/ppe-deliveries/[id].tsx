@@ -1,1 +1,3 @@
-export { DeliveryScreen as default } from '@/components/ppe/DeliveryScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('DeliveryScreen');

@@ -1,1 +1,3 @@
-export { NoticeScreen as default } from '@/components/notices/NoticeScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('NoticeScreen');

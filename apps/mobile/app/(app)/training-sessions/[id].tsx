@@ -1,1 +1,3 @@
-export { TrainingScreen as default } from '@/components/training/TrainingScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('TrainingScreen');

@@ -1,1 +1,3 @@
-export { WitnessScreen as default } from '@/components/accidents/WitnessScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('WitnessScreen');

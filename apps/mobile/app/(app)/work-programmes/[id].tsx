@@ -1,1 +1,3 @@
-export { ProgrammeScreen as default } from '@/components/programmes/ProgrammeScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('ProgrammeScreen');

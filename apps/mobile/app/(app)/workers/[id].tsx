@@ -1,1 +1,3 @@
-export { WorkerScreen as default } from '@/components/workers/WorkerScreen';
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('WorkerScreen');

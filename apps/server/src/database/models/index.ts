@@ -14,4 +14,5 @@ export * from './iper';
 export * from './proofs';
 export * from './signables';
 export * from './timeline';
+export * from './upkeep';
 export * from './workers';

@@ -45,6 +45,10 @@ export async function hashFile(path: string): Promise<string> {
   return hash.digest('hex');
 }
 
+export async function isIntact(path: string, sha256: string): Promise<boolean> {
+  return (await hashFile(path).catch(() => null)) === sha256;
+}
+
 /** Lends a path in the incoming directory, and removes whatever is left there afterwards. */
 export async function withIncomingPath<Result>(
   volume: Volume,
@@ -54,7 +58,7 @@ export async function withIncomingPath<Result>(
   return use(path).finally(() => rm(path, { force: true }));
 }
 
-async function moveIntoPlace(source: string, target: string): Promise<void> {
+export async function moveIntoPlace(source: string, target: string): Promise<void> {
   await flush(source);
   await rename(source, target);
 }

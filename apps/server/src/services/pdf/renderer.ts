@@ -14,10 +14,10 @@ export async function startPdfRenderer(workerUrl: URL, seal: Seal): Promise<PdfR
     resourceLimits: { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 1000 },
   });
   try {
-    await pool.run(null, { name: 'checkSeal' });
+    const sealExpiresAt = await pool.run(null, { name: 'checkSeal' });
+    return { sealExpiresAt, render: (request) => pool.run(request), close: () => pool.close() };
   } catch (error) {
     await pool.destroy();
     throw error;
   }
-  return { render: (request) => pool.run(request), close: () => pool.close() };
 }

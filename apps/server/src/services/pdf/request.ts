@@ -1,3 +1,4 @@
+import type { Instant } from '@treile/domain';
 import type { Content } from 'pdfmake/interfaces';
 
 /** A report-size JPEG on the files volume. */
@@ -29,6 +30,7 @@ export interface PdfRequest {
 
 /** Renders and seals off the request thread. */
 export interface PdfRenderer {
+  sealExpiresAt: Instant;
   render: (request: PdfRequest) => Promise<Uint8Array>;
   close: () => Promise<void>;
 }

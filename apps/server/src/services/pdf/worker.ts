@@ -18,12 +18,14 @@ function openSeal(): Promise<P12Signer> {
   return (opened ??= P12Signer.create(p12, password));
 }
 
-export async function checkSeal(): Promise<void> {
+/** Returns when the certificate expires. */
+export async function checkSeal(): Promise<string> {
   const signer = await openSeal();
-  const { publicKey, raw } = new X509Certificate(signer.certificate);
+  const { publicKey, raw, validTo } = new X509Certificate(signer.certificate);
   if (!verify('sha256', raw, publicKey, await signer.sign(raw, 'SHA-256'))) {
     throw new Error('The first certificate in the PKCS#12 file does not belong to its private key');
   }
+  return new Date(validTo).toISOString();
 }
 
 export default async function renderAndSeal(request: PdfRequest): Promise<unknown> {

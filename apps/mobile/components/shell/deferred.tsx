@@ -1,0 +1,27 @@
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { create } from 'zustand';
+import { Waiting } from '@/components/ui/Waiting';
+import { Unreachable } from '@/services/errors';
+
+type Screens = typeof import('./signedInScreens');
+
+const useScreens = create<{ screens?: Screens; error?: Error }>(() => ({}));
+
+function loadScreens(): Promise<void> {
+  return import('./signedInScreens').then(
+    (screens) => useScreens.setState({ screens }),
+    () => useScreens.setState({ error: new Unreachable() }),
+  );
+}
+
+/** Everything behind Sign in is one download of its own. Once it is here, no screen waits again. */
+export function deferred(name: keyof Screens): ComponentType {
+  return function Deferred(): ReactElement {
+    const { screens, error } = useScreens();
+    useEffect(() => {
+      if (!screens) void loadScreens();
+    }, [screens]);
+    const Loaded = screens?.[name];
+    return Loaded ? <Loaded /> : <Waiting error={error} retry={loadScreens} />;
+  };
+}
