@@ -1,4 +1,3 @@
-/// <reference types="vite/types/importMeta.d.ts" />
 import { randomUUID } from 'node:crypto';
 import { isId } from '@treile/domain';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -8,8 +7,10 @@ import { createCompany, createUser } from '../../../test/support/records';
 import { modules } from '../src/api/modules';
 import type { Route } from '../src/http/endpoint';
 import { malformedBodies, PLANTED_ID, PLANTED_YEAR, serverOwned, withValue } from './malformed';
-import { everyone, type Example, type ExampleRequest, type Examples, type Organization } from './routeExample';
+import { everyone, oncePer, type Example, type ExampleRequest, type Examples, type Organization } from './routeExample';
 import { useServer } from './useServer';
+
+/// <reference types="vite/types/importMeta.d.ts" />
 
 const examples = Object.values(
   import.meta.glob<Examples>('./routes/*.ts', { eager: true, import: 'examples' }),
