@@ -11,7 +11,7 @@ import {
   type Worker,
 } from '@treile/domain';
 import { Account, register } from '../../test/support/client';
-import { databaseUrl, queryOnce } from '../../test/support/database';
+import { queryOnce } from '../../test/support/database';
 import { createUser, type CompanyWithSite } from '../../test/support/records';
 import { signOnDevice } from '../../test/support/signing';
 import { createWorker } from '../../test/support/workforce';

@@ -6,18 +6,7 @@ import { SIGNER_RUT } from '../support/records';
 import { mailedLink, submitLink } from '../support/signing';
 import { createDocument, createWorker } from '../support/workforce';
 import { expect, test } from './fixtures';
-import {
-  button,
-  chooseFromMenu,
-  dialog,
-  drawSignature,
-  field,
-  fill,
-  openAs,
-  openModule,
-  pickFiles,
-  text,
-} from './steps/app';
+import { button, chooseFromMenu, dialog, drawSignature, fill, openAs, openModule, pickFiles, text } from './steps/app';
 import { inspect } from './steps/inspect';
 import { signWithRut } from './steps/signing';
 

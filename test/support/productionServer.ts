@@ -37,7 +37,9 @@ export async function startProductionServer(given: InstallationOptions = {}): Pr
     cwd: dirname(env.SEAL_P12_PATH),
     env: { PATH: process.env.PATH, NODE_ENV: 'production', ...env },
   });
-  const closed = once(child, 'close');
+  const orphan = () => child.kill('SIGKILL');
+  process.once('exit', orphan);
+  const closed = once(child, 'close').finally(() => process.off('exit', orphan));
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', (text) => (output += text));
 

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import * as xlsx from '@e965/xlsx';
 import {
   rutCheckDigit,
   type DocumentInput,
@@ -80,3 +81,6 @@ export async function createDocument(
 ): Promise<LibraryDocument> {
   return account.post('/documents', { fileKey: await account.upload(Buffer.from(name), { name }), ...details });
 }
+
+export const workbook = (rows: string[][]): Buffer =>
+  xlsx.write(xlsx.utils.book_new(xlsx.utils.aoa_to_sheet(rows), 'Nómina'), { type: 'buffer', compression: true });

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
+import type { Client } from 'pg';
 import { Sequelize } from 'sequelize';
 import { Umzug } from 'umzug';
 import './models';
@@ -35,6 +36,8 @@ export async function migrate(db: Sequelize, upTo?: string): Promise<void> {
 
 export function connect(databaseUrl: string): Sequelize {
   const db = new Sequelize(databaseUrl, { dialect: 'postgres', logging: false, pool: { max: 12, idle: 60_000 } });
+  // PostgreSQL's JIT takes longer to compile the summaries than they take to run.
+  db.afterConnect(async (connection) => void (await (connection as Client).query('SET jit = off')));
   bindTables(db);
   return db;
 }

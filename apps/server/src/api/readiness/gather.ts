@@ -21,7 +21,6 @@ import { exposuresOf } from '../dashboard/inputs';
 import { trainingCoverage } from '../dashboard/training';
 import { handoutsOf } from '../documents/receipts';
 import { publishedMatrices } from '../iper-matrices/published';
-import { ITEMS_IN_USE } from '../ppe/replacements';
 import { noticeCoverage, type JudgedCohort } from '../risk-notices/coverage';
 
 type Tallies = Pick<CompanyRecords, 'ppe' | 'oriented' | 'lastDrill' | 'audit'> & {
@@ -29,16 +28,18 @@ type Tallies = Pick<CompanyRecords, 'ppe' | 'oriented' | 'lastDrill' | 'audit'> 
 };
 
 const TALLIES = `WITH holder AS (
-    SELECT worker_id, bool_or(NOT signed) AS unsigned, bool_or(due_on < $today) AS overdue, bool_or(certification = '') AS uncertified
-    FROM (${ITEMS_IN_USE}) AS item GROUP BY worker_id
+    SELECT worker_id, bool_or(NOT signed) AS unsigned, bool_or(due_on < $today) AS overdue, bool_or(NOT certified) AS uncertified
+    FROM ppe_in_use WHERE company_id = ANY($companyIds) GROUP BY worker_id
   ), taught AS (
-    SELECT worker_id, sum(attendance.hours) >= 1 AS trained, bool_or(results @> jsonb_build_array(jsonb_build_object('workerId', worker_id))) AS tested
-    FROM attendance JOIN training_sessions ON id = session_id
-    WHERE attendance.company_id = ANY($companyIds) AND attendance.kind = 'ppe' AND signed AND attendance.date <= $today GROUP BY worker_id
+    SELECT worker_id, sum(hours) >= 1 AS trained, worker_id IN (
+      SELECT (jsonb_array_elements(results) ->> 'workerId')::uuid FROM training_sessions
+      WHERE company_id = ANY($companyIds) AND kind = 'ppe' AND superseded_at IS NULL) AS tested
+    FROM attendance WHERE company_id = ANY($companyIds) AND kind = 'ppe' AND signed AND date <= $today GROUP BY worker_id
   )
   SELECT
     (SELECT json_build_object('equipped', count(*), ${['unsigned', 'overdue', 'uncertified', 'trained', 'tested'].map((name) => `'${name}', count(*) FILTER (WHERE ${name})`).join()})
-      FROM holder LEFT JOIN taught USING (worker_id)) AS ppe,
+      FROM holder LEFT JOIN taught USING (worker_id)
+      WHERE worker_id NOT IN (SELECT id FROM workers WHERE company_id = ANY($companyIds) AND NOT active)) AS ppe,
     ARRAY(SELECT worker_id FROM attendance WHERE company_id = ANY($companyIds) AND kind = 'committee_course' AND signed) AS oriented,
     (SELECT json_build_object('id', id, 'date', date) FROM training_sessions WHERE company_id = ANY($companyIds) AND kind = 'drill'
       AND state = 'signed' AND superseded_at IS NULL AND date <= $today ORDER BY date DESC LIMIT 1) AS "lastDrill",

@@ -2,7 +2,6 @@ import { execFile } from 'node:child_process';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import type { Result } from '@treile/domain';
 import pg from 'pg';
 import { filePath } from '../files/store';
 
