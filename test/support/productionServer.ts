@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -19,6 +19,7 @@ export interface ProductionServer extends Installation {
   stop: () => Promise<void>;
 }
 
+const manifest = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url), 'utf8'));
 const MAIN = fileURLToPath(new URL('../../apps/server/dist/main.js', import.meta.url));
 
 /** The built server in a process of its own, as `npm start` runs it. */
@@ -33,7 +34,8 @@ export async function startProductionServer(given: InstallationOptions = {}): Pr
   }
 
   // Away from the repository, so that a developer's .env adds nothing.
-  const child = spawn(process.execPath, [MAIN], {
+  const child = spawn(manifest.scripts.start.replace(/\S+$/, JSON.stringify(MAIN)), {
+    shell: true,
     cwd: dirname(env.SEAL_P12_PATH),
     env: { PATH: process.env.PATH, NODE_ENV: 'production', ...env },
   });

@@ -1,3 +1,4 @@
+/// <reference types="vite/types/importMeta.d.ts" />
 import { randomUUID } from 'node:crypto';
 import { isId } from '@treile/domain';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -9,8 +10,6 @@ import type { Route } from '../src/http/endpoint';
 import { malformedBodies, PLANTED_ID, PLANTED_YEAR, serverOwned, withValue } from './malformed';
 import { everyone, oncePer, type Example, type ExampleRequest, type Examples, type Organization } from './routeExample';
 import { useServer } from './useServer';
-
-/// <reference types="vite/types/importMeta.d.ts" />
 
 const examples = Object.values(
   import.meta.glob<Examples>('./routes/*.ts', { eager: true, import: 'examples' }),

@@ -37,7 +37,7 @@ export async function migrate(db: Sequelize, upTo?: string): Promise<void> {
 export function connect(databaseUrl: string): Sequelize {
   const db = new Sequelize(databaseUrl, { dialect: 'postgres', logging: false, pool: { max: 12, idle: 60_000 } });
   // PostgreSQL's JIT takes longer to compile the summaries than they take to run.
-  db.afterConnect(async (connection) => void (await (connection as Client).query('SET jit = off')));
+  db.addHook('afterConnect', async (connection) => void (await (connection as Client).query('SET jit = off')));
   bindTables(db);
   return db;
 }
