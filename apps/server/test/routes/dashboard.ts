@@ -1,3 +1,4 @@
+import { addMonths } from '@treile/domain';
 import { inCompany, staff, type Example, type Examples } from '../routeExample';
 
 const reading: Example = { allowed: staff, request: inCompany };
@@ -6,10 +7,17 @@ const posting = (body = {}): Example => ({
   request: ({ company }) => ({ body: { companyId: company.id, ...body } }),
 });
 const entry = { month: '2026-01-01', hours: 900 };
+let monthsMade = 0;
 const onMonth: Example = {
   allowed: staff,
   request: async ({ admin, company }) => ({
-    id: (await admin.post('/hours-worked', { ...entry, companyId: company.id })).id,
+    id: (
+      await admin.post('/hours-worked', {
+        hours: 900,
+        month: addMonths('2000-01-01', monthsMade++),
+        companyId: company.id,
+      })
+    ).id,
   }),
 };
 

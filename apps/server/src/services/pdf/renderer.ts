@@ -9,7 +9,7 @@ export async function startPdfRenderer(workerUrl: URL, seal: Seal): Promise<PdfR
     workerData: seal,
     minThreads: 1,
     maxThreads: 2,
-    niceIncrement: 10,
+    niceIncrement: 5,
     idleTimeout: 60_000,
     // With its default limits, V8 lets garbage grow to several times what a report needs.
     resourceLimits: { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 1000 },

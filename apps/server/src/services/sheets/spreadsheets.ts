@@ -22,7 +22,7 @@ export function spreadsheetsIn(workerUrl: URL): Spreadsheets {
     name: 'read',
     minThreads: 0,
     maxThreads: 2,
-    niceIncrement: 10,
+    niceIncrement: 5,
     idleTimeout: 600_000,
     resourceLimits: { maxOldGenerationSizeMb: 1500 },
   });
