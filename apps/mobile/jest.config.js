@@ -11,10 +11,11 @@ function project(platform) {
     testMatch: ['<rootDir>/test/**/*.test.ts'],
     testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test'] : [],
     modulePathIgnorePatterns: ['<rootDir>/dist'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transform: { '\\.[jt]sx?$': [transformer, { platform }], '\\.(mjs|html)$': [transformer, { platform }] },
     transformIgnorePatterns: [
-      '/node_modules/(?![^/]*react-native|@?expo|@react-navigation|@tanstack|standard-navigation|uuid)',
+      '/node_modules/(?![^/]*react-native|@?expo|@react-navigation|@tanstack|standard-navigation|uuid|gifted-charts)',
     ],
   };
 }

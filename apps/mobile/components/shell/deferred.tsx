@@ -1,4 +1,5 @@
 import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { Waiting } from '@/components/ui/Waiting';
 import { Unreachable } from '@/services/errors';
@@ -10,7 +11,7 @@ const useScreens = create<{ screens?: Screens; error?: Error }>(() => ({}));
 function loadScreens(): Promise<void> {
   return import('./signedInScreens').then(
     (screens) => useScreens.setState({ screens }),
-    () => useScreens.setState({ error: new Unreachable() }),
+    (error: Error) => useScreens.setState({ error: Platform.OS === 'web' ? new Unreachable() : error }),
   );
 }
 

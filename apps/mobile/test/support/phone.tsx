@@ -60,6 +60,7 @@ export class Phone {
     jest.resetModules();
     for (const [name, module] of Object.entries({ ...renderer, ...this.nativeModules(app) }))
       jest.doMock(name, () => module);
+    jest.doMock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
     Object.assign(globalThis, { FormData: PhoneFormData });
     this.system.attach(app, jest.requireActual('react-native'));
     jest.requireActual<{ http: AxiosInstance }>('@/services/api').http.defaults.adapter = this.network.adapter(app);
