@@ -20,14 +20,16 @@ const command = (env: object, ...words: string[]) =>
 test('a backup made during writes restores elsewhere, whole; a truncated one and a database with data are refused', async () => {
   test.setTimeout(240_000);
   const [origin, elsewhere] = await Promise.all([startProductionServer(), prepareInstallation()]);
-  const restoring = { ...elsewhere.env, BACKUP_DIR: origin.env.BACKUP_DIR! };
+  // Apart from the directory that the server's own timetable writes to.
+  const BACKUP_DIR = elsewhere.env.BACKUP_DIR!;
+  const restoring = { ...elsewhere.env, BACKUP_DIR };
   let restored: ProductionServer | undefined;
   try {
     const author = await register(origin.url);
     const load = await startFieldLoad(author, [origin.url], 1);
     await waitForSeal(author, { id: await until('a signature', () => load.signed[0]) });
     const acknowledged = [...load.signed];
-    await command(origin.env, 'backup');
+    await command({ ...origin.env, BACKUP_DIR }, 'backup');
     await load.stop();
     expect((await author.get('/health')).backup.state).toBe('ok');
 

@@ -56,7 +56,7 @@ async function particulars(organization: Organization, caller: Account) {
     siteId: organization.company.site.id,
     photoKeys,
     kind: 'work',
-    occurredAt: '2027-01-04T12:00Z',
+    occurredAt: '2025-01-04T12:00Z',
     description: 'Golpe',
   };
 }

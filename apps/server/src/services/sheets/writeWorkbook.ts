@@ -1,11 +1,14 @@
-import writeExcelFile, { type Cell } from 'write-excel-file/node';
+import writeExcelFile, { type Cell, type CellObject } from 'write-excel-file/node';
 import * as markup from 'write-excel-file/utility';
 import { ink, tones } from '../pdf/theme';
 import type { SheetCell, SheetSpec } from './sheet';
 
-const body = { wrap: true, alignVertical: 'top', borderStyle: 'thin', borderColor: ink.border } as const;
+/** A literal, not a spread: the library reads dozens of keys from each cell, and is twice as fast when they share one shape. */
+function plain(value?: string | number | Date): CellObject {
+  return { value, wrap: true, alignVertical: 'top', borderStyle: 'thin', borderColor: ink.border };
+}
+
 const header = {
-  ...body,
   fontWeight: 'bold',
   alignVertical: 'center',
   backgroundColor: ink.primary,
@@ -14,12 +17,11 @@ const header = {
 } as const;
 
 function toCell(value: SheetCell): Cell {
-  if (value === null || value === '') return { ...body };
-  if (typeof value === 'string') return { ...body, type: String, value };
-  if (typeof value === 'number') return { ...body, type: Number, value };
-  if ('day' in value) return { ...body, type: Date, value: new Date(value.day), format: 'dd-mm-yyyy' };
+  if (value === null || value === '') return plain();
+  if (typeof value !== 'object') return plain(value);
+  if ('day' in value) return { ...plain(new Date(value.day)), format: 'dd-mm-yyyy' };
   const { color, fill } = tones[value.tone];
-  return { ...body, type: String, value: value.text, fontWeight: 'bold', textColor: color, backgroundColor: fill };
+  return { ...plain(value.text), fontWeight: 'bold', textColor: color, backgroundColor: fill };
 }
 
 /** Prints each sheet one page wide, with its header row on every page. */
@@ -67,7 +69,10 @@ function fitToPrint(sheets: SheetSpec[]): {
 export function writeWorkbook(sheets: SheetSpec[]): Promise<Buffer> {
   const laidOut = sheets.map(({ name, columns, rows }) => ({
     sheet: name,
-    data: [Object.keys(columns).map((value): Cell => ({ ...header, value })), ...rows.map((row) => row.map(toCell))],
+    data: [
+      Object.keys(columns).map((value): Cell => ({ ...plain(value), ...header })),
+      ...rows.map((row) => row.map(toCell)),
+    ],
     columns: Object.values(columns).map((width) => ({ width })),
     stickyRowsCount: 1,
     autoFilter: { from: { row: 1, column: 1 }, to: { row: rows.length + 1, column: Object.keys(columns).length } },
