@@ -102,6 +102,7 @@ function walk(route: Route, { allowed, hiddenFrom, request, newIds, foreign = {}
       expect(reply.status, `${body.slice(0, 600)} ${(await reply.text()).slice(0, 80)}`).toBeLessThan(500);
       if (!reply.ok) expect(await entryCount()).toEqual(before);
     }
+    await server.services.db.query('DELETE FROM rate_limits');
   });
   if (allowed === 'public') return;
 
