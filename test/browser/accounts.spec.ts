@@ -78,8 +78,8 @@ test('a 401 leads to Sign in and back to the same screen, and signing out ends t
 }) => {
   await openAs(page, admin, company);
   await openModule(page, 'Auditorías');
+  await expect(page).toHaveURL('/audits');
   await admin.post('/auth/logout');
-  await page.reload();
   await expect(text(page, 'Su sesión terminó')).toBeVisible();
   await fill(page, { Contraseña: 'no-es-la-clave' });
   await page.keyboard.press('Enter');

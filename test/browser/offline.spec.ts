@@ -52,7 +52,11 @@ test.describe('installed', () => {
     await expect(page.getByRole('img', { name: 'Foto 1' })).toHaveJSProperty('naturalWidth', 320);
 
     Object.assign(gate, { open: true, release: 2 });
-    await page.evaluate(() => window.dispatchEvent(new Event('online')));
+    // The browser folds a look for a release into one that is already failing, so it may take a second look.
+    await expect(async () => {
+      await page.evaluate(() => window.dispatchEvent(new Event('online')));
+      await expect(button(page, 'Actualizar')).toBeVisible({ timeout: 3000 });
+    }).toPass({ timeout: 60_000 });
     await Promise.all([page.waitForEvent('load'), button(page, 'Actualizar').click()]);
     await expect(field(page, 'Nota')).toHaveValue('Sin baranda');
     await waitUntilSent(page);

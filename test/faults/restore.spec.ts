@@ -47,7 +47,7 @@ test('a backup made during writes restores elsewhere, whole; a truncated one and
     await command(restoring, 'restore');
     restored = await startProductionServer({ database: elsewhere.database, filesDir: elsewhere.filesDir });
     const admin = await logIn(restored.url, author.user.email);
-    const { items } = await admin.get<{ items: { id: string }[] }>('/audits?limit=200');
+    const { items } = await admin.get<{ items: { id: string }[] }>('/audits?state=signed&limit=200');
     expect(items.map(({ id }) => id)).toEqual(expect.arrayContaining(acknowledged));
     for (const item of items) {
       const { id, content, pdfKey, answers } = await waitForSeal(admin, item);
