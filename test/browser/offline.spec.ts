@@ -23,11 +23,11 @@ test.describe('installed', () => {
     company,
   }) => {
     // Stands between the browser and the server, to cut the network for the service worker too and to publish a release.
-    const gate = { open: true, release: 1 };
+    const gate = { open: true, api: true, release: 1 };
     const worker = await readFile('apps/mobile/dist/sw.js', 'utf8');
     const port = await freePort();
     const proxy = createServer((request, response) => {
-      if (!gate.open) return request.socket.destroy();
+      if (!gate.open || (!gate.api && request.url!.startsWith('/api/'))) return request.socket.destroy();
       if (request.url === '/sw.js')
         return response.setHeader('content-type', 'text/javascript').end(`${worker}\n// ${gate.release}`);
       const { method, headers } = request;
@@ -51,14 +51,22 @@ test.describe('installed', () => {
     await page.reload();
     await expect(page.getByRole('img', { name: 'Foto 1' })).toHaveJSProperty('naturalWidth', 320);
 
-    Object.assign(gate, { open: true, release: 2 });
+    // The API stays out of reach, so the new release opens with the work still unsent.
+    Object.assign(gate, { open: true, api: false, release: 2 });
     // The browser folds a look for a release into one that is already failing, so it may take a second look.
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('ServiceWorker.enable');
     await expect(async () => {
-      await page.evaluate(() => window.dispatchEvent(new Event('online')));
+      // Under a debugger the old worker never goes idle by itself, and the new one may wait for that.
+      if (await page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting)))
+        await devTools.send('ServiceWorker.stopAllWorkers');
+      await page.evaluate(() => window.dispatchEvent(new Event('focus')));
       await expect(button(page, 'Actualizar')).toBeVisible({ timeout: 3000 });
     }).toPass({ timeout: 60_000 });
     await Promise.all([page.waitForEvent('load'), button(page, 'Actualizar').click()]);
     await expect(field(page, 'Nota')).toHaveValue('Sin baranda');
+    gate.api = true;
+    await page.evaluate(() => window.dispatchEvent(new Event('online')));
     await waitUntilSent(page);
     expect((await admin.get(`/audits/${id}`)).answers).toMatchObject([
       { note: 'Sin baranda', photoKeys: [expect.any(String)] },
