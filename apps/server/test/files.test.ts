@@ -9,7 +9,9 @@ import {
   createAudit,
   createUser,
   failing,
+  signAudit,
   SIGNER_RUT,
+  waitForSeal,
 } from '../../../test/support/records';
 import { expectRefusal } from './refusal';
 import { smallJpeg } from './smallJpeg';
@@ -34,6 +36,20 @@ test('the preview of a sideways photo is small and upright', async () => {
   const key = await server.admin.upload(await grey(1600, 1200).withMetadata({ orientation: 6 }).jpeg().toBuffer());
   const preview = await server.admin.get<Buffer>(`/files/${key}?preview=true`);
   expect(await sharp(preview).metadata()).toMatchObject({ width: 540, height: 720 });
+});
+
+test('an audit gets its PDF although one photo has corrupt scan data', async () => {
+  const { admin } = server;
+  const photo = Buffer.from(await smallJpeg(1));
+  // A second start-of-image marker inside the scan is a fatal decoder error.
+  photo.writeUInt16BE(0xffd8, photo.length - 1000);
+  const photoKey = await admin.upload(photo);
+  const draft = await answerAudit(admin, await createAnsweredAudit(admin), [
+    { itemId: 'item-1', photoKeys: [photoKey] },
+  ]);
+  const { pdfKey } = await waitForSeal(admin, await signAudit(admin, draft));
+  await expect(sharp(photo).toBuffer()).rejects.toThrow();
+  expect(String(await admin.download(pdfKey))).toMatch(/^%PDF/);
 });
 
 test('an uploaded page is never served as a page', async () => {

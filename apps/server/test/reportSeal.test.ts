@@ -14,7 +14,7 @@ import {
 } from '../../../test/support/records';
 import { sealFault } from '../../../test/support/seal';
 import { until } from '../../../test/support/until';
-import { previewPath } from '../src/services/files/store';
+import { filePath } from '../src/services/files/store';
 import { sha256 } from '../src/services/hash';
 import { sealProof } from '../src/services/signing/sealProof';
 import { useServer } from './useServer';
@@ -34,7 +34,7 @@ async function stuckAudit() {
   const photo = await makePhoto(1, { width: 80, height: 60 });
   const id = await admin.upload(photo);
   const draft = await answerAudit(admin, await createAnsweredAudit(admin), [{ itemId: 'item-1', photoKeys: [id] }]);
-  const path = previewPath(services, { id, sha256: sha256(photo) });
+  const path = filePath(services, { id, sha256: sha256(photo) });
   await rename(path, `${path}.away`);
   const audit = await signAudit(admin, draft);
   for (const [attempts, wait] of [

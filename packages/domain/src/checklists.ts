@@ -2,6 +2,7 @@ import { array, object, type InferType } from 'yup';
 import type { Instant } from './dates';
 import { editOf, field, hasNoRepeats } from './fields';
 import { limits } from './limits';
+import { memoizeValidation } from './memoizeValidation';
 import { formatNumber } from './text';
 
 export const auditTypeLabels = {
@@ -23,7 +24,7 @@ export const checklistItemSchema = object({
 });
 export type ChecklistItem = InferType<typeof checklistItemSchema>;
 
-export const checklistItemsSchema = array(checklistItemSchema.required())
+export const checklistItemsSchema = array(memoizeValidation(checklistItemSchema.required()))
   .min(1, 'Agregue al menos un ítem.')
   .max(limits.templateItems, `Una lista puede tener hasta ${formatNumber(limits.templateItems)} ítems.`)
   .test('distinct', 'Hay ítems con el mismo identificador.', (items) => hasNoRepeats(items, (item) => item.id));

@@ -10,7 +10,7 @@ import { ifNotFound, problems } from '../services/problem';
 import { perAddress, spendAttempt, type Allowance } from '../services/rateLimit';
 import { runWork } from '../services/timeline/work';
 import { authenticate } from './authenticate';
-import { once } from './idempotency';
+import { runIdempotently } from './idempotency';
 import { validate } from './validate';
 
 type Method = 'get' | 'post' | 'patch' | 'delete';
@@ -117,16 +117,15 @@ export function write<Schema extends AnyObjectSchema>(
       const deviceTime = request.get(apiHeaders.deviceTime) ?? '';
       const deviceAt = isInstant(deviceTime) ? new Date(deviceTime).toISOString() : undefined;
       const author = { ...call.user, deviceAt, signInId: call.signInId };
+      const idempotentRequest = {
+        key: request.get(apiHeaders.idempotencyKey),
+        // The raw body: the cast one gains defaults from release to release, and a queued retry must still match.
+        fingerprint: [route.method, route.path, args.id, request.body ?? {}],
+        expectedRecordId: args.input.id || args.id || null,
+      };
       const id = await runWork(call, author, (work) => {
-        const writing = { ...call, ...work };
-        const act = async (): Promise<string> => (await route.run(writing, args)) ?? args.id;
-        // The body as sent: the cast one gains defaults from release to release, and a queued repeat must still match.
-        return once(
-          writing,
-          request.get(apiHeaders.idempotencyKey),
-          [route.method, route.path, args.id, request.body ?? {}],
-          act,
-        );
+        const writeCall = { ...call, ...work };
+        return runIdempotently(writeCall, idempotentRequest, async () => (await route.run(writeCall, args)) ?? args.id);
       });
       if (request.get('prefer') === 'return=minimal') return { id };
       return route.reply(call, { id }).catch(ifNotFound({ id, deleted: true }));

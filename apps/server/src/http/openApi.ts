@@ -41,7 +41,8 @@ function bodyOf({ multipart }: Route, described: SchemaObjectDescription): objec
 
 function operationOf(route: Route): object {
   const { method, path, permission, status = 200 } = route;
-  const described = route.schema?.describe();
+  // With options, `describe` also resolves lazy schemas.
+  const described = route.schema?.describe({});
   const roles = Object.keys(roleLabels).filter((role) => permission === 'public' || can(role as Role, permission));
   const inQuery = Object.entries((method === 'get' && described?.fields) || {});
   return {

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import canonicalize from 'canonicalize';
+import { stringify } from 'safe-stable-stringify';
 
 export function sha256(data: string | Uint8Array): string {
   return createHash('sha256').update(data).digest('hex');
@@ -7,5 +7,5 @@ export function sha256(data: string | Uint8Array): string {
 
 /** SHA-256 over canonical JSON (RFC 8785), which does not depend on key order. */
 export function hashJson(value: unknown): string {
-  return sha256(canonicalize(value) ?? '');
+  return sha256(stringify(value) ?? '');
 }

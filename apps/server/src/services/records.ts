@@ -13,6 +13,7 @@ import {
 import { TimelineEntries } from '../database/models';
 import type { Scope, Work } from './context';
 import { problems } from './problem';
+import { sql } from './sql';
 
 export type OwnedRow = Model & { id: string; orgId: string };
 
@@ -54,21 +55,21 @@ export function lockOwned<Row extends OwnedRow>(
   return findOwned(work, table, id, { ...options, lock: Transaction.LOCK.NO_KEY_UPDATE });
 }
 
-/** Checks ids that came inside a body, skipping those that were left out. */
+/** Throws a 404 unless every id in `ids` is a row of the organization, and of `companyId` if given. Empty ids are skipped. */
 export async function assertOwned<Row extends OwnedRow>(
   scope: Scope,
   table: ModelStatic<Row>,
   ids: (string | null | undefined)[],
-  where: Partial<Attributes<Row>> = {},
+  { companyId }: { companyId?: string } = {},
 ): Promise<void> {
-  const id = [...new Set(ids)].filter(Boolean);
-  if (id.length === 0) return;
-  const found = await findAllOwned(scope, table, {
-    where: { ...where, id },
-    attributes: ['id'],
-    raw: true,
-  } as FindOptions);
-  if (found.length < id.length) throw problems.notFound();
+  const distinctIds = [...new Set(ids)].filter(Boolean);
+  if (distinctIds.length === 0) return;
+  const rows = await sql(
+    scope,
+    `SELECT FROM ${table.tableName} WHERE id = ANY($distinctIds) AND org_id = $orgId ${companyId ? 'AND company_id = $companyId' : ''}`,
+    { distinctIds, orgId: scope.orgId, companyId },
+  );
+  if (rows.length < distinctIds.length) throw problems.notFound();
 }
 
 /** Devices choose ids, and a party's earlier names are looked up by id: no record may take on another's history. */

@@ -5,6 +5,7 @@ import type { Day, Instant } from '../dates';
 import { field, hasNoRepeats } from '../fields';
 import { assignmentSchema, type Assignment } from '../findings';
 import { limits } from '../limits';
+import { memoizeValidation } from '../memoizeValidation';
 import type { Proof } from '../signing';
 
 export const auditStateLabels = { draft: 'Borrador', in_progress: 'En curso', signed: 'Firmada' } as const;
@@ -79,7 +80,7 @@ export const answerEditSchema = object({
 });
 export type AnswerEdit = InferType<typeof answerEditSchema>;
 
-const answerEdits = array(answerEditSchema.required())
+const answerEdits = array(memoizeValidation(answerEditSchema.required()))
   .max(limits.templateItems)
   .test('distinct', 'Hay más de una respuesta para un mismo ítem.', (edits) =>
     hasNoRepeats(edits, (edit) => edit.itemId),

@@ -1,14 +1,14 @@
 import type { RaisedFinding } from '../findings';
 import type { Answer, Audit } from './audit';
 
-type Source = Pick<Audit, 'id' | 'rootId' | 'companyId' | 'siteId' | 'items'>;
+export type AuditFindingSource = Pick<Audit, 'id' | 'rootId' | 'companyId' | 'siteId' | 'items'>;
 
-export function auditOrigin({ rootId }: Source, itemId: string): string {
+export function auditOrigin({ rootId }: AuditFindingSource, itemId: string): string {
   return `${rootId}/${itemId}`;
 }
 
 /** The findings that these answers of an audit raise. */
-export function auditFindings(audit: Source, answers: Answer[]): RaisedFinding[] {
+export function auditFindings(audit: AuditFindingSource, answers: Answer[]): RaisedFinding[] {
   const { id: sourceId, companyId, siteId } = audit;
   return answers.flatMap(({ itemId, note, photoKeys, finding }) => {
     if (!finding) return [];

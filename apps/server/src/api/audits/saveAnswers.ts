@@ -1,9 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
-  answersByItem,
   auditFindings,
   auditOrigin,
-  auditProgress,
   blankAnswer,
   editAnswer,
   limits,
@@ -11,15 +9,16 @@ import {
   type Answer,
   type AnswerChange,
   type AnswerEdit,
+  type AuditFindingSource,
   type RaisedFinding,
 } from '@treile/domain';
-import { Users, type AuditRow } from '../../database/models';
+import { Users } from '../../database/models';
 import type { Work, WriteCall } from '../../services/context';
 import { attachImages } from '../../services/files/attachments';
 import { problems } from '../../services/problem';
 import { assertOwned } from '../../services/records';
 import { sql } from '../../services/sql';
-import { inheritedFindings, restateOwnFindings } from './findings';
+import { restateOwnFindings } from './findings';
 
 export async function storeAnswers(work: Work, auditId: string, answers: Answer[]): Promise<void> {
   await sql(
@@ -32,8 +31,9 @@ export async function storeAnswers(work: Work, auditId: string, answers: Answer[
   );
 }
 
-function changesFrom(
-  audit: AuditRow,
+/** Validates `edits` against the audit's `answers`, and returns those that change something. */
+export function computeAnswerChanges(
+  audit: AuditFindingSource,
   answers: Map<string, Answer>,
   edits: AnswerEdit[],
   inherited: RaisedFinding[],
@@ -60,35 +60,23 @@ function changesFrom(
   });
 }
 
-/** Applies edits to the `current` answers of a locked, unsigned audit. */
-export async function saveAnswers(
+/** Stores `changes` with their photos, findings and timeline entry. The caller stores the audit's tally. */
+export async function saveAnswerChanges(
   call: WriteCall,
-  audit: AuditRow,
-  current: Answer[],
-  edits: AnswerEdit[],
+  audit: AuditFindingSource,
+  changes: AnswerChange[],
+  inherited: RaisedFinding[],
 ): Promise<void> {
-  const inherited = await inheritedFindings(call, audit);
-  const changes = changesFrom(audit, answersByItem(current), edits, inherited);
   if (changes.length === 0) return;
   const before = changes.flatMap((change) => change.before ?? []);
   const after = changes.map((change) => change.after);
   const raised = auditFindings(audit, after);
+  const photoKeys = after.flatMap((answer) => answer.photoKeys);
+  const ownerIds = raised.map((finding) => finding.ownerId);
 
   call.log('audit', audit.id, 'answered', { answers: changes });
-  await attachImages(
-    call,
-    'audit',
-    audit.id,
-    after.flatMap((answer) => answer.photoKeys),
-  );
+  await attachImages(call, 'audit', audit.id, photoKeys);
   await storeAnswers(call, audit.id, after);
-  if (inherited.length > 0)
-    await assertOwned(
-      call,
-      Users,
-      raised.map((finding) => finding.ownerId),
-    );
+  if (inherited.length > 0) await assertOwned(call, Users, ownerIds);
   await restateOwnFindings(call, inherited, auditFindings(audit, before), raised);
-  const answers = [...answersByItem([...current, ...after]).values()];
-  await audit.update(auditProgress(audit.items, answers), { transaction: call.transaction });
 }

@@ -3,7 +3,7 @@ import { ChecklistTemplates, type ChecklistTemplateRow } from '../../database/mo
 import type { Arguments } from '../../http/endpoint';
 import type { Scope } from '../../services/context';
 import { listPage } from '../../services/listPage';
-import { findAllOwned, findOwned, pick } from '../../services/records';
+import { assertOwned, findAllOwned, findOwned, pick } from '../../services/records';
 import { builtInTemplates } from './built-in';
 
 function presentTemplate(row: ChecklistTemplateRow): ChecklistTemplate {
@@ -15,6 +15,10 @@ export async function readTemplate(scope: Scope, { id }: { id: string }): Promis
     builtInTemplates.find((template) => template.id === id) ??
     presentTemplate(await findOwned(scope, ChecklistTemplates, id))
   );
+}
+
+export async function assertTemplateExists(scope: Scope, templateId: string): Promise<void> {
+  if (!builtInTemplates.some(({ id }) => id === templateId)) await assertOwned(scope, ChecklistTemplates, [templateId]);
 }
 
 export async function usableTemplates(scope: Scope): Promise<ChecklistTemplate[]> {

@@ -5,7 +5,8 @@ import { read, upload } from '../../http/endpoint';
 import { FileReply } from '../../http/fileReply';
 import { readableFiles } from '../../services/files/attachments';
 import { clearLooseFiles, discardFile } from '../../services/files/looseFiles';
-import { filePath, previewPath, storeFile } from '../../services/files/store';
+import { ensurePreview } from '../../services/files/previews';
+import { filePath, storeFile } from '../../services/files/store';
 import type { ApiModule } from '../module';
 
 export const files: ApiModule = {
@@ -32,7 +33,7 @@ export const files: ApiModule = {
       async run(call, { id, input }) {
         const [file] = (await readableFiles(call, [id])) as [FileRow];
         return input.preview && file.width
-          ? new FileReply(previewPath(call.services, file), 'image/jpeg', file.name)
+          ? new FileReply(await ensurePreview(call.services, file), 'image/jpeg', file.name)
           : new FileReply(filePath(call.services, file), file.mime, file.name);
       },
     }),

@@ -1,12 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { RaisedFinding } from '@treile/domain';
+import { hasNoRepeats, type RaisedFinding } from '@treile/domain';
 import { Transaction } from 'sequelize';
 import { Findings, Users } from '../../database/models';
 import type { Work } from '../../services/context';
 import { holdFiles } from '../../services/files/attachments';
+import { insertRows } from '../../services/insertRows';
+import { startJob } from '../../services/jobs';
 import { problems } from '../../services/problem';
 import { assertOwned, updateRecord } from '../../services/records';
-import { tellOwners } from './assignmentMail';
+import { mailAssignments, tellOwners } from './assignmentMail';
+
+const WRONG_ORIGIN_MESSAGE = 'Ese hallazgo pertenece a otro ítem o registro.';
+
+function listOtherOwners({ actorId }: Work, findings: RaisedFinding[]): string[] {
+  return findings.map(({ ownerId }) => ownerId).filter((ownerId) => ownerId !== actorId);
+}
 
 function differences(before: RaisedFinding | undefined, after: RaisedFinding): Partial<RaisedFinding> {
   const changed = Object.entries(after).filter(
@@ -15,50 +23,56 @@ function differences(before: RaisedFinding | undefined, after: RaisedFinding): P
   return Object.fromEntries(changed);
 }
 
-/**
- * Brings findings in line with a change in their source: new ones are created, dropped ones withdrawn, and the rest take
- * only what the source changed, so that their follow-up stands. A withdrawn finding keeps its row and can come back.
- */
-export async function restateFindings(work: Work, before: RaisedFinding[], after: RaisedFinding[]): Promise<void> {
-  const { orgId, transaction, deviceAt } = work;
-  const earlier = new Map(before.map((finding) => [finding.id, finding]));
-  const unplaced = new Map(after.map((finding) => [finding.id, finding]));
-  const ids = [...earlier.keys(), ...unplaced.keys()];
-  if (ids.length === 0) return;
-  const misplaced = problems.duplicate('Ese hallazgo pertenece a otro ítem o registro.');
-  if (unplaced.size < after.length) throw misplaced;
-  await assertOwned(
-    work,
-    Users,
-    after.map((finding) => finding.ownerId),
-  );
+/** Inserts the findings that have no row yet, and returns their ids. */
+async function insertNewFindings(work: Work, findings: RaisedFinding[]): Promise<Set<string>> {
+  const { orgId, actorId, deviceAt } = work;
+  const rows = findings.map((finding) => ({
+    ...finding,
+    orgId,
+    createdAt: deviceAt,
+    toldOwnerId: finding.ownerId === actorId ? actorId : null,
+  }));
+  const insertedRows = await insertRows(work, Findings, rows, 'ON CONFLICT (id) DO NOTHING RETURNING id');
+  const insertedIds = new Set(insertedRows.map(({ id }) => id));
+  const inserted = findings.filter(({ id }) => insertedIds.has(id));
+  for (const finding of inserted) work.log('finding', finding.id, 'created', { after: finding });
+  await startJob(work, mailAssignments, listOtherOwners(work, inserted));
+  return insertedIds;
+}
 
+async function updateStoredFindings(work: Work, before: RaisedFinding[], after: RaisedFinding[]): Promise<void> {
+  const beforeById = new Map(before.map((finding) => [finding.id, finding]));
+  const afterById = new Map(after.map((finding) => [finding.id, finding]));
+  const ids = [...beforeById.keys(), ...afterById.keys()];
+  if (ids.length === 0) return;
   const rows = await Findings.findAll({
     where: { id: ids },
     order: ['id'],
     lock: Transaction.LOCK.NO_KEY_UPDATE,
-    transaction,
+    transaction: work.transaction,
   });
   for (const row of rows) {
-    const stated = unplaced.get(row.id);
-    unplaced.delete(row.id);
-    if (row.orgId !== orgId) throw problems.notFound();
-    if (!stated) await updateRecord(work, 'finding', row, { withdrawnAt: row.withdrawnAt ?? deviceAt }, 'withdrawn');
-    else if (stated.origin !== row.origin) throw misplaced;
+    const stated = afterById.get(row.id);
+    if (row.orgId !== work.orgId) throw problems.notFound();
+    if (!stated)
+      await updateRecord(work, 'finding', row, { withdrawnAt: row.withdrawnAt ?? work.deviceAt }, 'withdrawn');
+    else if (stated.origin !== row.origin) throw problems.duplicate(WRONG_ORIGIN_MESSAGE);
     else if (row.withdrawnAt) await updateRecord(work, 'finding', row, { ...stated, withdrawnAt: null }, 'reinstated');
-    else await updateRecord(work, 'finding', row, differences(earlier.get(row.id), stated));
+    else await updateRecord(work, 'finding', row, differences(beforeById.get(row.id), stated));
   }
+  await tellOwners(work, [...afterById.keys()]);
+}
 
-  const created = [...unplaced.values()];
-  await Findings.bulkCreate(
-    created.map((finding) => ({ ...finding, orgId, createdAt: deviceAt })),
-    { transaction, returning: false },
-  );
-  for (const finding of created) work.log('finding', finding.id, 'created', { after: finding });
-  await tellOwners(
-    work,
-    after.map(({ id }) => id),
-  );
+/**
+ * Applies a change in the findings' source: new ones are inserted, removed ones are withdrawn, and the rest take only
+ * the fields that the source changed, which preserves their follow-up. A withdrawn finding keeps its row and can be reinstated.
+ */
+export async function restateFindings(work: Work, before: RaisedFinding[], after: RaisedFinding[]): Promise<void> {
+  if (!hasNoRepeats(after, ({ id }) => id)) throw problems.duplicate(WRONG_ORIGIN_MESSAGE);
+  await assertOwned(work, Users, listOtherOwners(work, after));
+  const insertedIds = await insertNewFindings(work, after);
+  const wasStored = ({ id }: RaisedFinding): boolean => !insertedIds.has(id);
+  await updateStoredFindings(work, before.filter(wasStored), after.filter(wasStored));
   await holdFiles(
     work,
     after.map(({ id, photoKeys }) => ({ entityType: 'finding', entityId: id, fileKeys: photoKeys })),

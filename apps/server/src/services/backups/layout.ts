@@ -15,7 +15,6 @@ export interface ListedFile {
   id: string;
   sha256: string;
   size: number;
-  image: boolean;
 }
 
 export interface Manifest {

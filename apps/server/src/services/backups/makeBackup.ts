@@ -42,9 +42,7 @@ async function writeBackup(client: pg.Client, places: BackupPlaces): Promise<str
   await client.query('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY');
   const name = now().replace(/[:.]/g, '-');
   const { snapshot } = (await client.query('SELECT pg_export_snapshot() AS snapshot')).rows[0];
-  const { rows } = await client.query<ListedFile>(
-    `SELECT id, sha256, size, width IS NOT NULL AS image FROM files WHERE NOT (${SHORT_LIVED})`,
-  );
+  const { rows } = await client.query<ListedFile>(`SELECT id, sha256, size FROM files WHERE NOT (${SHORT_LIVED})`);
   await runPgTool('pg_dump', places.databaseUrl, ['--format=custom', `--snapshot=${snapshot}`, `--file=${scratch}`]);
   await client.query('COMMIT');
   await moveIntoPlace(scratch, join(partial, DUMP_NAME));

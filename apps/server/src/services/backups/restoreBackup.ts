@@ -1,8 +1,7 @@
-import { copyFile, mkdir, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { makePreview } from '../files/images';
 import { SHORT_LIVED } from '../files/looseFiles';
-import { filePath, isIntact, previewPath } from '../files/store';
+import { filePath, isIntact } from '../files/store';
 import {
   backedUpPath,
   BackupError,
@@ -42,7 +41,6 @@ export function restoreBackup(places: BackupPlaces, chosen?: string): Promise<st
       const target = filePath(places, file);
       await mkdir(dirname(target), { recursive: true });
       await copyFile(backedUpPath(backupDir, file), target);
-      if (file.image) await writeFile(previewPath(places, file), (await makePreview(target)).bytes);
     }
     await runPgTool('pg_restore', databaseUrl, [
       '--single-transaction',

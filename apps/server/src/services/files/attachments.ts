@@ -2,6 +2,7 @@ import type { EntityType } from '@treile/domain';
 import { Attachments, Files, type FileRow } from '../../database/models';
 import { mayRead } from '../access';
 import type { Call, Scope, WriteCall } from '../context';
+import { insertRows } from '../insertRows';
 import { problems } from '../problem';
 import { findAllOwned, groupBy } from '../records';
 import { notAnImage } from './images';
@@ -34,9 +35,9 @@ export async function readableFiles(call: Call, keys: string[]): Promise<FileRow
 }
 
 /** For files that the server made or has already checked. */
-export async function holdFiles({ transaction }: Scope, holders: FileHolder[]): Promise<void> {
+export async function holdFiles(scope: Scope, holders: FileHolder[]): Promise<void> {
   const rows = holders.flatMap(({ fileKeys, ...holder }) => fileKeys.map((fileKey) => ({ ...holder, fileKey })));
-  await Attachments.bulkCreate(rows, { ignoreDuplicates: true, returning: false, transaction });
+  await insertRows(scope, Attachments, rows, 'ON CONFLICT DO NOTHING');
 }
 
 /** For keys that came in a request: attaching a file needs the right to read it. */

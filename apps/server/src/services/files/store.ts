@@ -2,15 +2,18 @@ import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { fileTypeFromFile } from 'file-type';
 import { Files, type FileRow } from '../../database/models';
 import type { Scope, Services } from '../context';
+import { insertRows } from '../insertRows';
 import { problems } from '../problem';
-import { IMAGE_TYPES, makePreview, notAnImage } from './images';
+import { IMAGE_TYPES, notAnImage, validateImage } from './images';
+
+const HASH_CHUNK_BYTES = 256 * 1024;
 
 type Stored = Pick<FileRow, 'id' | 'sha256'>;
-type Volume = Pick<Services, 'filesDir'>;
+export type StoredFile = Pick<FileRow, 'id' | 'name' | 'mime' | 'size' | 'sha256'>;
+export type Volume = Pick<Services, 'filesDir'>;
 
 export interface FileDetails {
   key?: string;
@@ -41,7 +44,7 @@ async function flush(path: string): Promise<void> {
 
 export async function hashFile(path: string): Promise<string> {
   const hash = createHash('sha256');
-  await pipeline(createReadStream(path), hash);
+  for await (const chunk of createReadStream(path, { highWaterMark: HASH_CHUNK_BYTES })) hash.update(chunk);
   return hash.digest('hex');
 }
 
@@ -67,38 +70,33 @@ export async function moveIntoPlace(source: string, target: string): Promise<voi
  * Moves a file from the incoming directory into the store. It is on disk before its row exists, since a device deletes
  * its copy on our word. Sending a key again with the same bytes succeeds.
  */
-export async function storeFile(scope: Scope, source: string, details: FileDetails): Promise<FileRow> {
+export async function storeFile(scope: Scope, source: string, details: FileDetails): Promise<StoredFile> {
   const { services, orgId, transaction } = scope;
   const { key: id = randomUUID(), name, uploaderId, claimedType = '' } = details;
   const [{ size }, sha256, type] = await Promise.all([stat(source), hashFile(source), fileTypeFromFile(source)]);
   if (size === 0) throw problems.invalid('El archivo está vacío.', 'file');
   // XML may be an SVG or a page, so it gets no type that a browser would display.
   const mime = type && type.ext !== 'xml' ? type.mime : 'application/octet-stream';
-  const preview = IMAGE_TYPES.includes(mime) ? await makePreview(source) : undefined;
-  if (!preview && IMAGE_TYPES.includes(claimedType)) throw notAnImage();
+  const imageSize = IMAGE_TYPES.includes(mime) ? await validateImage(source, size) : undefined;
+  if (!imageSize && IMAGE_TYPES.includes(claimedType)) throw notAnImage();
 
-  const target = filePath(services, { id, sha256 });
+  const file = { id, name, mime, size, sha256 };
+  const target = filePath(services, file);
   await mkdir(dirname(target), { recursive: true });
-  await Promise.all([
-    moveIntoPlace(source, target),
-    preview &&
-      withIncomingPath(services, async (path) => {
-        await writeFile(path, preview.bytes);
-        await moveIntoPlace(path, previewPath(services, { id, sha256 }));
-      }),
-  ]);
+  await moveIntoPlace(source, target);
   await flush(dirname(target));
 
-  const values = { id, orgId, uploaderId, name, mime, size, sha256, width: preview?.width, height: preview?.height };
-  await Files.bulkCreate([values], { ignoreDuplicates: true, returning: false, transaction });
-  const file = await Files.findByPk(id, { transaction, rejectOnEmpty: true });
-  if (file.sha256 !== sha256) await removeBytes(services, { id, sha256 });
-  if (file.sha256 !== sha256 || file.orgId !== orgId)
+  const row = { ...file, ...imageSize, orgId, uploaderId };
+  const [inserted] = await insertRows(scope, Files, [row], 'ON CONFLICT DO NOTHING RETURNING id');
+  if (inserted) return file;
+  const existing = await Files.findByPk(id, { transaction, rejectOnEmpty: true });
+  if (existing.sha256 !== sha256) await removeBytes(services, file);
+  if (existing.sha256 !== sha256 || existing.orgId !== orgId)
     throw problems.duplicate('Ya existe otro archivo con esa clave.', 'key');
-  return file;
+  return existing;
 }
 
-export function storeBytes(scope: Scope, bytes: Uint8Array, details: FileDetails): Promise<FileRow> {
+export function storeBytes(scope: Scope, bytes: Uint8Array, details: FileDetails): Promise<StoredFile> {
   return withIncomingPath(scope.services, async (path) => {
     await writeFile(path, bytes);
     return storeFile(scope, path, details);

@@ -2,7 +2,7 @@ import type { Content } from 'pdfmake/interfaces';
 import { Companies, Files } from '../../database/models';
 import type { Scope } from '../context';
 import { findOwned } from '../records';
-import { reportImages } from '../signing/sealProof';
+import { prepareReportImages } from '../signing/sealProof';
 
 /** A sealed PDF on a company's letterhead, for what nobody signs. */
 export async function companyDocument(
@@ -12,6 +12,6 @@ export async function companyDocument(
   body: Content[],
 ): Promise<Uint8Array> {
   const { name: companyName, rut: companyRut, logoKey } = await findOwned(scope, Companies, companyId);
-  const images = reportImages(scope.services, logoKey ? [await findOwned(scope, Files, logoKey)] : []);
+  const images = await prepareReportImages(scope.services, logoKey ? [await findOwned(scope, Files, logoKey)] : []);
   return scope.services.pdf.render({ letterhead: { ...heading, companyName, companyRut, logoKey }, body, images });
 }

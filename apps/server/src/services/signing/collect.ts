@@ -1,13 +1,8 @@
 import { formatInstant, stackedRows, statementOf, type SignedContent } from '@treile/domain';
-import {
-  SignatureRequests,
-  type FileRow,
-  type RequestRow,
-  type SignableRow,
-  type SignatureEvidence,
-} from '../../database/models';
+import { SignatureRequests, type RequestRow, type SignableRow, type SignatureEvidence } from '../../database/models';
 import { now } from '../../database/table';
 import type { Work } from '../context';
+import type { StoredFile } from '../files/store';
 import { hashJson } from '../hash';
 import { startJob, type Job } from '../jobs';
 import { problems } from '../problem';
@@ -73,7 +68,7 @@ export function checkSignerRut(
 }
 
 interface GivenSignature extends Omit<SignatureEvidence, 'signatureKey' | 'createdAt'> {
-  drawing: FileRow;
+  drawing: StoredFile;
   content: SignedContent;
 }
 

@@ -4,7 +4,8 @@ import { Files, Proofs, Signatures, type FileRow, type ProofRow } from '../../da
 import { now } from '../../database/table';
 import type { Services } from '../context';
 import { holdFiles } from '../files/attachments';
-import { filePath, previewPath, storeBytes } from '../files/store';
+import { ensurePreview } from '../files/previews';
+import { filePath, storeBytes } from '../files/store';
 import { startJob, type Job } from '../jobs';
 import type { ReportImages } from '../pdf/request';
 import { findAllOwned, findOwned, lockOwned } from '../records';
@@ -26,13 +27,13 @@ export function verifyUrl({ publicUrl }: Services, proof: Pick<ProofRow, 'code'>
   return `${publicUrl}/verify/${proof.code}`;
 }
 
-export function reportImages(services: Services, files: FileRow[]): ReportImages {
-  return Object.fromEntries(
-    files.map((file) => [
-      file.id,
-      { path: previewPath(services, file), width: file.width ?? 0, height: file.height ?? 0 },
-    ]),
-  );
+/** Previews are rendered one at a time, so that a report uses one core and leaves the others to requests. */
+export async function prepareReportImages(services: Services, files: FileRow[]): Promise<ReportImages> {
+  const images: ReportImages = {};
+  for (const file of files) {
+    images[file.id] = { path: await ensurePreview(services, file), width: file.width ?? 0, height: file.height ?? 0 };
+  }
+  return images;
 }
 
 export const mailSignedCopy: Job = {
@@ -78,7 +79,7 @@ export const sealProof: Job = {
       ...(logoKey ? [logoKey] : []),
     ];
     const files = await findAllOwned(scope, Files, { where: { id: keys } });
-    const images = reportImages(services, files);
+    const images = await prepareReportImages(services, files);
     const hashes = Object.fromEntries(files.map((file) => [file.id, file.sha256]));
     const head = await chainHead(scope);
     const company = content.parties[proof.companyId];

@@ -3,7 +3,7 @@ import { Users, type FileRow } from '../../database/models';
 import type { WriteCall } from '../context';
 import { attachImages } from '../files/attachments';
 import { showsSignature } from '../files/images';
-import { previewPath } from '../files/store';
+import { ensurePreview } from '../files/previews';
 import { problems } from '../problem';
 import { lockOwned, updateRecord } from '../records';
 import { acceptContent } from './acceptContent';
@@ -34,7 +34,7 @@ export async function attachDrawing(
   signatureKey: string,
 ): Promise<FileRow> {
   const [drawing] = await attachImages(call, kind, recordId, [signatureKey]);
-  if (!drawing || !(await showsSignature(previewPath(call.services, drawing))))
+  if (!drawing || !(await showsSignature(await ensurePreview(call.services, drawing))))
     throw problems.invalid(EMPTY_SIGNATURE_MESSAGE, 'signatureKey');
   return drawing;
 }
