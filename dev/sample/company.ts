@@ -17,9 +17,9 @@ import { signOnDevice } from '../../test/support/signing';
 import { createWorker } from '../../test/support/workforce';
 import { drawLogo } from './pictures';
 
-type Team = Record<Role, Account>;
+export type Team = Record<Role, Account>;
 
-interface Profile {
+export interface Profile {
   details: { name: string; rut: string; industry: string; workerCount: number };
   sites: [name: string, region: string][];
   /** Its main site has more than 25 people. */

@@ -5,7 +5,7 @@ const briefing = {
   workplace: 'Nave techada con puente grúa, y patio con tránsito de grúa horquilla.',
   procedures: 'Bloqueo de energías, trabajo en caliente e izaje. Están en el pañol.',
   substances: 'Gases de soldadura y diluyente. Sus hojas de seguridad están en la bodega.',
-  emergencias: 'Al oír la sirena, salga por el portón norte hacia la zona segura del patio.',
+  emergencies: 'Al oír la sirena, salga por el portón norte hacia la zona segura del patio.',
 };
 
 export async function loadInspection(sample: Sample): Promise<void> {

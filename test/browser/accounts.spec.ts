@@ -31,7 +31,7 @@ test('check 1: a new user registers, is told of a wrong check digit, and reaches
   await expect(field(page, /^Cumplimiento: 0\s%/)).toBeVisible();
   await expect(field(page, /^Acciones abiertas: 0/)).toBeVisible();
   await inspect(page, 'home-new');
-  await button(page, 'Agregar centro de trabajo').click();
+  await button(page, 'Agregue un centro de trabajo').click();
   await fill(page, { Nombre: 'Aserradero Coelemu' });
   await field(page, 'Región').selectOption('Ñuble');
   await button(page, 'Guardar').click();

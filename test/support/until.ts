@@ -4,7 +4,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 export async function until<Found>(
   what: string,
   find: () => Found | Promise<Found>,
-  timeoutMs = Number(process.env.TEST_PATIENCE_MS ?? 50_000),
+  timeoutMs = Number(process.env.TEST_TIMEOUT_MS ?? 50_000),
 ): Promise<Exclude<NonNullable<Found>, false>> {
   const deadline = performance.now() + timeoutMs;
   while (performance.now() < deadline) {

@@ -17,7 +17,7 @@ import { publicPages } from './pages/router';
 import type { Catalog, Services } from './services/context';
 import { incomingDir } from './services/files/store';
 import { runJobs } from './services/jobRunner';
-import { blame, placesIn, type Settings } from './settings';
+import { blame, getStorageLocations, type Settings } from './settings';
 
 /** What an entry point hands in. */
 export interface Parts extends Pick<Services, 'mailer' | 'sms' | 'pdf' | 'spreadsheets' | 'logger'> {
@@ -81,7 +81,7 @@ export async function startServer(settings: Settings, { webApp, ...parts }: Part
     catalog,
     publicUrl: settings.PUBLIC_URL,
     jwtSecret: settings.JWT_SECRET,
-    ...placesIn(settings),
+    ...getStorageLocations(settings),
   };
   const http = createServer();
   let stopJobs: (() => Promise<void>) | undefined;

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { number, object, string, ValidationError, type AnyObjectSchema, type InferType, type StringSchema } from 'yup';
-import type { BackupPlaces } from './services/backups/layout';
+import type { StorageLocations } from './services/context';
 
 const given = string().required('${path} is not set.');
 const directory = given.transform((path: string) => path && resolve(path));
@@ -57,7 +57,7 @@ export const readSettings = (environment: NodeJS.ProcessEnv): Settings => checke
 export const readStorageSettings = (environment: NodeJS.ProcessEnv): StorageSettings =>
   checked(storageSchema, environment);
 
-export function placesIn({ DATABASE_URL, FILES_DIR, BACKUP_DIR }: StorageSettings): BackupPlaces {
+export function getStorageLocations({ DATABASE_URL, FILES_DIR, BACKUP_DIR }: StorageSettings): StorageLocations {
   return { databaseUrl: DATABASE_URL, filesDir: FILES_DIR, backupDir: BACKUP_DIR };
 }
 

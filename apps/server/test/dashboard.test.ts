@@ -27,10 +27,8 @@ test("a new company shows zeros over the last twelve months, whatever its neighb
     ...lastTwelveMonths(chileDay()),
     auditCompliancePct: 0,
     signedAudits: 0,
-    unsignedAudits: 0,
     openActions: 0,
     overdueActions: 0,
-    oldestOverdueOn: null,
   });
 });
 
@@ -39,7 +37,7 @@ test('compliance is the mean of the signed audits, leaving out those with only N
   await createSignedAudit(server.admin, { company, results: ['complies', 'fails', 'fails', 'fails'] });
   await createSignedAudit(server.admin, { company, results: ['na'] });
   await createAnsweredAudit(server.admin, { company, results: ['fails'] });
-  expect(await dashboard()).toMatchObject({ auditCompliancePct: 62.5, signedAudits: 3, unsignedAudits: 1 });
+  expect(await dashboard()).toMatchObject({ auditCompliancePct: 62.5, signedAudits: 3 });
 });
 
 test('an audit counts once, as its latest signed version, on the Chilean day of its first signature', async () => {
@@ -61,7 +59,7 @@ test('a finding due yesterday is overdue, on the dashboard and in the list, unle
   const due = (itemId: string, days: number) => failing(audit, itemId, { dueDate: addDays(today, days) });
   await answerAudit(admin, audit, [due('item-1', -1), due('item-2', 1), due('item-3', -9)]);
   await answerAudit(admin, audit, [{ itemId: 'item-3', result: 'na' }]);
-  expect(await dashboard()).toMatchObject({ openActions: 2, overdueActions: 1, oldestOverdueOn: addDays(today, -1) });
+  expect(await dashboard()).toMatchObject({ openActions: 2, overdueActions: 1 });
   for (const state of ['overdue', 'open']) {
     expect((await admin.get(`/findings?companyId=${company.id}&state=${state}`)).items).toMatchObject([{ state }]);
   }

@@ -1,4 +1,3 @@
-import type { InferType } from 'yup';
 import type { Instant } from './dates';
 import { field } from './fields';
 import { periodQuerySchema } from './indicators/dashboard';
@@ -24,7 +23,6 @@ export interface Archive extends Period {
 export const ARCHIVE_DAYS = 7;
 
 export const inspectionFolderSchema = periodQuerySchema.shape({ workerId: field.id().nullable().default(null) });
-export type InspectionFolderInput = InferType<typeof inspectionFolderSchema>;
 
 export function archiveWording(noun: string): TimelineWording {
   return {

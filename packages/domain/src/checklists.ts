@@ -16,6 +16,8 @@ export const auditTypeLabels = {
 } as const;
 export type AuditType = keyof typeof auditTypeLabels;
 
+export const QUICK_ROUND_TEMPLATE_ID = '6f0c1b52-8a7d-4e39-b5c4-2d91e7a3f408';
+
 export const checklistItemSchema = object({
   id: field.text(64).required(),
   section: field.text().default(''),

@@ -19,6 +19,7 @@ export * from './dates';
 export * from './documents';
 export * from './fields';
 export * from './findings';
+export * from './firstSteps';
 export * from './imports';
 export * from './indicators/attention';
 export * from './indicators/dashboard';

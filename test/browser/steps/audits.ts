@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { button, dialog, field } from './app';
+import { button, dialog, field, openModule } from './app';
 import { signWithRut } from './signing';
 
 export const item = (page: Page, number: number) => page.getByRole('group', { name: `Ítem ${number}`, exact: true });
@@ -7,6 +7,7 @@ export const choice = (page: Page, number: number, name: string) =>
   item(page, number).getByRole('radio', { name, exact: true });
 
 export async function startAudit(page: Page, type = 'Personalizada') {
+  await openModule(page, 'Auditorías');
   await button(page, 'Nueva auditoría').click();
   await field(dialog(page), 'Tipo').selectOption({ label: type });
   await button(page, 'Comenzar').click();

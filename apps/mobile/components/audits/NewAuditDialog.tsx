@@ -14,17 +14,19 @@ import { Failure } from '@/services/errors';
 import { subjectLabel } from './wording';
 
 interface NewAuditDialogProps {
+  /** A checklist of the general type to preselect. */
+  templateId?: string;
   onClose: () => void;
 }
 
 const schema = auditFormSchema.omit(['templateId']);
 
-export function NewAuditDialog({ onClose }: NewAuditDialogProps): ReactElement {
+export function NewAuditDialog({ templateId = '', onClose }: NewAuditDialogProps): ReactElement {
   const companyId = useCompanyId();
   const templates = useTemplates();
   const form = useForm({
     schema,
-    initial: { type: 'general' as AuditType, templateId: '', siteId: useUsualSiteId(), subject: '' },
+    initial: { type: 'general' as AuditType, templateId, siteId: useUsualSiteId(), subject: '' },
     async save(input): Promise<void> {
       if (!template)
         throw new Failure(

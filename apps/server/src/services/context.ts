@@ -1,8 +1,6 @@
-import type { EntityType, Instant, Permission, TimelineData, User } from '@treile/domain';
+import type { EntityType, Instant, Permission, Role, TimelineData, User } from '@treile/domain';
 import type { Logger } from 'pino';
 import type { Sequelize, Transaction } from 'sequelize';
-import type { BackupPlaces } from './backups/layout';
-import type { Audience } from './live/news';
 import type { Mailer } from './mail/mailer';
 import type { PdfRenderer } from './pdf/request';
 import type { Spreadsheets } from './sheets/spreadsheets';
@@ -25,7 +23,19 @@ export interface Catalog {
   fieldPack: Record<string, PackPart>;
 }
 
-export interface Services extends BackupPlaces {
+export interface StorageLocations {
+  databaseUrl: string;
+  filesDir: string;
+  backupDir: string;
+}
+
+/** The only users who are notified of a change. */
+export interface Audience {
+  roles: Role[];
+  userId: string;
+}
+
+export interface Services extends StorageLocations {
   db: Sequelize;
   publicUrl: string;
   jwtSecret: string;

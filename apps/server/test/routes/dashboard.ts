@@ -27,6 +27,7 @@ export const examples: Examples = {
   'POST /dashboard/register': posting(),
   'GET /attention': reading,
   'GET /attention/counts': { allowed: staff },
+  'GET /first-steps': reading,
   'GET /training-gaps': reading,
   'GET /hours-worked': reading,
   'POST /hours-worked': posting(entry),

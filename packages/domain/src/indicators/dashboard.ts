@@ -29,8 +29,6 @@ export interface Dashboard extends Period, Rates {
   preventionTrainingPct: number;
   openActions: number;
   overdueActions: number;
-  oldestOverdueOn: Day | null;
-  unsignedAudits: number;
   openAlerts: number;
   unattendedAlerts: number;
   trend: TrendMonth[];

@@ -1,4 +1,4 @@
-import { object, type InferType } from 'yup';
+import { object } from 'yup';
 import { formatDay, type Day } from '../dates';
 import type { DocumentKind, LibraryDocument } from '../documents';
 import { field } from '../fields';
@@ -27,7 +27,6 @@ export const receiptCreateSchema = object({
   title: field.text(),
   issuedOn: field.day(),
 });
-export type ReceiptInput = InferType<typeof receiptCreateSchema>;
 
 /** The company's own comes before the organization's, and then the newest. */
 export function documentInForce(handouts: Handout[], kind: DocumentKind): Handout | undefined {

@@ -50,7 +50,6 @@ export const riskNoticeCreateSchema = riskNoticeEditSchema.shape({
   pickedIds: array(field.text(36).required()).max(1000),
   issuedOn: field.day(),
 });
-export type RiskNoticeInput = InferType<typeof riskNoticeCreateSchema>;
 export type RiskNoticeEdit = InferType<typeof riskNoticeEditSchema>;
 
 export const noticeStandingLabels = {

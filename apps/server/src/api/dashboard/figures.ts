@@ -19,10 +19,7 @@ import { alertIsVisible } from '../alerts/queries';
 import { accidentsIn, exposuresOf, type CompanyPeriod } from './inputs';
 import { trainingCoverage } from './training';
 
-type OpenWork = Pick<
-  Dashboard,
-  'unsignedAudits' | 'openActions' | 'overdueActions' | 'oldestOverdueOn' | 'openAlerts' | 'unattendedAlerts'
->;
+type OpenWork = Pick<Dashboard, 'openActions' | 'overdueActions' | 'openAlerts' | 'unattendedAlerts'>;
 
 interface AuditDay {
   day: Day;
@@ -45,9 +42,7 @@ async function openWork(call: Call, companyId: string): Promise<OpenWork> {
   const [counts] = await sql<OpenWork>(
     call,
     `SELECT * FROM
-       (SELECT count(*)::int AS "unsignedAudits" FROM audits WHERE company_id = $companyId AND state <> 'signed') AS unsigned,
-       (SELECT count(*)::int AS "openActions", (count(*) FILTER (WHERE due_date < $today))::int AS "overdueActions",
-          min(due_date) FILTER (WHERE due_date < $today) AS "oldestOverdueOn"
+       (SELECT count(*)::int AS "openActions", (count(*) FILTER (WHERE due_date < $today))::int AS "overdueActions"
         FROM findings WHERE company_id = $companyId AND progress <> 'closed' AND withdrawn_at IS NULL AND source_type <> 'programme') AS actions,
        (SELECT count(*)::int AS "openAlerts", (count(*) FILTER (WHERE state = 'open'))::int AS "unattendedAlerts"
         FROM alerts WHERE company_id = $companyId AND state <> 'resolved' AND ${alertIsVisible(call)}) AS alerts`,

@@ -6,6 +6,7 @@ import { findCompany } from '../companies/queries';
 import type { ApiModule } from '../module';
 import { attentionCounts, attentionFor } from './attention';
 import { dashboardFor } from './figures';
+import { readFirstSteps } from './firstSteps';
 import { periodAsked, type CompanyPeriod } from './inputs';
 import { managementReport } from './managementReport';
 import { registerSheets } from './register';
@@ -42,6 +43,7 @@ export const dashboard: ApiModule = {
         items: await attentionFor(call, (await findCompany(call, input.companyId)).id),
       }),
     }),
+    read({ path: '/first-steps', permission, schema: companyQuerySchema, run: readFirstSteps }),
     read({ path: '/training-gaps', permission, schema: trainingGapQuerySchema, run: listTrainingGaps }),
     read({ path: '/attention/counts', permission, run: attentionCounts }),
   ],

@@ -1,5 +1,4 @@
 import { chileDay, receiptCreateSchema, type DocumentReceipt, type Handout } from '@treile/domain';
-import { Op } from 'sequelize';
 import { DocumentReceipts, Documents, Files, Workers } from '../../database/models';
 import { read, type Arguments } from '../../http/endpoint';
 import type { Call, Scope } from '../../services/context';
@@ -10,6 +9,7 @@ import { sql } from '../../services/sql';
 import type { ApiModule } from '../module';
 import { signableModule } from '../signatures/signableModule';
 import { itsWorker, WORKER_SEARCH } from '../workers/roster';
+import { ofCompanyOrShared } from './documents';
 
 export function handoutsOf(
   scope: Scope,
@@ -50,7 +50,7 @@ const shared = signableModule({
     async values(call, input) {
       const { companyId } = await findOwned(call, Workers, input.workerId);
       const { title, versions } = await findOwned(call, Documents, input.documentId, {
-        where: { companyId: { [Op.or]: [companyId, null] } },
+        where: ofCompanyOrShared(companyId),
       });
       const { documentVersion = versions.length } = input;
       const given = versions.find(({ version }) => version === documentVersion);

@@ -9,6 +9,7 @@ import {
 import { PpeItems } from '../../database/models';
 import { read, write } from '../../http/endpoint';
 import type { Scope, Work } from '../../services/context';
+import { insertRows } from '../../services/insertRows';
 import { listPage } from '../../services/listPage';
 import {
   archiving,
@@ -35,10 +36,11 @@ const STARTER: [name: string, replaceMonths: number, sized: boolean][] = [
   ['Respirador de medio rostro', 12, true],
 ];
 
-export async function stockCatalogue({ orgId, transaction }: Work): Promise<void> {
-  await PpeItems.bulkCreate(
-    STARTER.map(([name, replaceMonths, sized]) => ({ orgId, name, replaceMonths, sized })),
-    { transaction },
+export async function stockCatalogue(work: Work): Promise<void> {
+  await insertRows(
+    work,
+    PpeItems,
+    STARTER.map(([name, replaceMonths, sized]) => ({ orgId: work.orgId, name, replaceMonths, sized })),
   );
 }
 

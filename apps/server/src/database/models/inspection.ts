@@ -42,7 +42,6 @@ export const WorkProgrammes = defineTable('work_programmes', {
   evaluatedOn: column.day.nullable(),
   evaluation: prose,
 });
-export type ProgrammeRow = InstanceType<typeof WorkProgrammes>;
 
 export const Archives = defineTable('archives', {
   ...owned,

@@ -45,4 +45,3 @@ export const IperVersions = defineTable('iper_versions', {
   publishedBy: column.id,
   publishedAt: column.instant,
 });
-export type VersionRow = InstanceType<typeof IperVersions>;

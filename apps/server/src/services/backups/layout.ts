@@ -5,12 +5,6 @@ import { promisify } from 'node:util';
 import pg from 'pg';
 import { filePath } from '../files/store';
 
-export interface BackupPlaces {
-  databaseUrl: string;
-  filesDir: string;
-  backupDir: string;
-}
-
 export interface ListedFile {
   id: string;
   sha256: string;

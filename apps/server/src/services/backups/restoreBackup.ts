@@ -11,7 +11,6 @@ import {
   readManifest,
   runPgTool,
   withPgClient,
-  type BackupPlaces,
   type Manifest,
 } from './layout';
 
@@ -27,8 +26,8 @@ async function checkedManifest(backupDir: string, name: string): Promise<Manifes
 }
 
 /** Checks every hash before it writes anything. With no name, takes the newest backup. Returns the name. */
-export function restoreBackup(places: BackupPlaces, chosen?: string): Promise<string> {
-  const { backupDir, databaseUrl } = places;
+export function restoreBackup(locations: StorageLocations, chosen?: string): Promise<string> {
+  const { backupDir, databaseUrl } = locations;
   return withPgClient(databaseUrl, async (client) => {
     const { rowCount } = await client.query(
       "SELECT FROM pg_tables WHERE schemaname NOT IN ('pg_catalog', 'information_schema')",
@@ -38,7 +37,7 @@ export function restoreBackup(places: BackupPlaces, chosen?: string): Promise<st
     if (!name) throw new BackupError('BACKUP_DIR holds no backup.');
 
     for (const file of (await checkedManifest(backupDir, name)).files) {
-      const target = filePath(places, file);
+      const target = filePath(locations, file);
       await mkdir(dirname(target), { recursive: true });
       await copyFile(backedUpPath(backupDir, file), target);
     }

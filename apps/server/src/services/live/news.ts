@@ -1,14 +1,8 @@
-import { LIVE_BEAT_MS, type Role } from '@treile/domain';
+import { LIVE_BEAT_MS } from '@treile/domain';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Scope } from '../context';
+import type { Audience, Scope } from '../context';
 import { sql } from '../sql';
-
-/** The only people who hear of a change. */
-export interface Audience {
-  roles: Role[];
-  userId: string;
-}
 
 /** What one process tells all of them. It never holds a record's content. */
 export type News = { type: 'alert' | 'signed_out' } | { type: 'changed'; exceptSignIn?: string; audience?: Audience };

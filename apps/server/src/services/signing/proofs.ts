@@ -4,6 +4,7 @@ import type { CreationAttributes } from 'sequelize';
 import { Companies, Proofs, Signatures, type ProofRow, type SignatureRow } from '../../database/models';
 import type { Scope, Work } from '../context';
 import { hashJson } from '../hash';
+import { insertRows } from '../insertRows';
 import { failingJobs, startJob } from '../jobs';
 import { findAllOwned, findOwned, groupBy, pick } from '../records';
 import { sql } from '../sql';
@@ -66,9 +67,10 @@ export async function issueProof(
     },
     { transaction },
   );
-  await Signatures.bulkCreate(
+  await insertRows(
+    work,
+    Signatures,
     signatures.map((signature) => ({ ...signature, orgId, proofId: proof.id })),
-    { transaction },
   );
   await startJob(work, sealProof, proof.id);
   return proof;

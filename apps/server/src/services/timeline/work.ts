@@ -1,7 +1,7 @@
 import type { Instant } from '@treile/domain';
 import { now } from '../../database/table';
-import type { Scope, Work } from '../context';
-import { announce, type Audience } from '../live/news';
+import type { Audience, Scope, Work } from '../context';
+import { announce } from '../live/news';
 import { appendEntries, type NewEntry } from './chain';
 
 export interface Author {
