@@ -104,11 +104,11 @@ async function loadVisit(sample: Sample, templateId: string | undefined, visit: 
   await specialist.at(daysAgo(days, 52)).post(`/audits/${audit.id}/sign`, { signatureKey, rut: SIGNER_RUT, content });
 }
 
-const ROUND_NOTES = [
-  'Pasillo obstruido con despuntes.',
-  'Tablero eléctrico sin tapa.',
-  'Falta la señal de salida.',
-  'Luminaria quemada sobre el banco.',
+const ROUND_NOTES: [itemNumber: number, note: string][] = [
+  [2, 'Pasillo obstruido con despuntes.'],
+  [14, 'Tablero eléctrico sin tapa.'],
+  [17, 'Falta la señal de salida.'],
+  [13, 'Luminaria quemada sobre el banco.'],
 ];
 
 /** A round each month, with fewer failures as the year goes on. */
@@ -116,7 +116,7 @@ const rounds = Array.from({ length: 10 }, (_, index): Visit => {
   const days = 335 - index * 30;
   const notes = ROUND_NOTES.slice(0, 4 - Math.floor(index / 3) - (index % 2));
   const failures = Object.fromEntries(
-    notes.map((note, place) => [2 + place * 4, { note, severity: 'medium' as const, dueIn: 14 - days }]),
+    notes.map(([itemNumber, note]) => [itemNumber, { note, severity: 'medium' as const, dueIn: 14 - days }]),
   );
   return { type: 'general', site: 'plant', subject: 'Ronda mensual', days, failures };
 });

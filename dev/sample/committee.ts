@@ -37,7 +37,7 @@ export async function loadCommittee(sample: Sample): Promise<void> {
   for (let months = 10; months >= 0; months -= 1) {
     const days = 9 + months * 30;
     const [secretary, body] = [specialist.at(daysAgo(days, 50)), topics[months]];
-    const meeting = { ...sitting, scheduledAt: daysAgo(days) };
+    const meeting = { ...sitting, scheduledAt: daysAgo(days), attendeeIds: committee.members.map(({ id }) => id) };
     if (!body) {
       await secretary.post('/meetings', { ...meeting, state: 'held' });
       continue;

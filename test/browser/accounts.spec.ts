@@ -50,10 +50,10 @@ test('a company gets a logo and a corrected site, and its history says so', asyn
   await expect(button(page, 'Quitar')).toBeVisible();
   await button(page, 'Guardar').click();
   await expect(text(page, 'Ana Muñoz modificó la empresa')).toBeVisible();
-  await button(page, /Planta Temuco/).click();
+  await page.getByRole('link', { name: 'Planta Temuco' }).click();
   await fill(page, { Nombre: 'Planta Lautaro' });
   await button(page, 'Guardar').click();
-  await expect(button(page, /Planta Lautaro/)).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Planta Lautaro' })).toBeVisible();
   await inspect(page, 'company');
   expect(await admin.get(`/companies/${company.id}`)).toMatchObject({ workerCount: 1200, logoKey: expect.any(String) });
 });

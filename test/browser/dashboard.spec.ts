@@ -21,7 +21,7 @@ test('Home asks for hours, takes them from Excel, explains a figure, updates liv
   await expect(field(page, /^Frecuencia: 0\./)).toBeVisible();
 
   const accident = await createAccident(colleague, company, { occurredAt: daysFromNow(-40), lostDays: 11 });
-  await expect(field(page, /^Gravedad: 100\..*aún sin horas/)).toBeVisible();
+  await expect(field(page, /^Gravedad: 100\..*No incluye/)).toBeVisible();
   await button(page, 'Cómo se calcula: Gravedad').click();
   await expect(text(page, '(11 + 0) × 1.000.000 ÷ 110.000 = 100')).toBeVisible();
   await page.keyboard.press('Escape');

@@ -125,6 +125,8 @@ test('a built-in checklist is copied into one that can be edited @desktop', asyn
   await button(page, 'Guardar lista').click();
   await page.getByRole('link', { name: /\(copia\)/ }).click();
   await chooseFromMenu(page, 'Archivar');
+  await expect(text(page, 'Registro archivado')).toBeVisible();
+  await page.goBack();
   await expect(page.getByRole('link', { name: /5S/ })).toHaveCount(1);
   const [[copy], [original]] = await Promise.all(
     ['archived=true', 'q=5S'].map(async (query) => (await admin.get(`/checklist-templates?${query}`)).items),

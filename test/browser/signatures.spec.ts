@@ -16,7 +16,7 @@ import {
 import { inspect } from './steps/inspect';
 import { passThePhone } from './steps/signing';
 
-test('checks 7 and 8: minutes are signed only by the third e-mailed link, and a used link offers no pad', async ({
+test('check 7: minutes with three titulars stay pending after two links, and are sealed after the third', async ({
   page,
   context,
   server,
@@ -64,14 +64,32 @@ test('checks 7 and 8: minutes are signed only by the third e-mailed link, and a 
     await button(signerPage, 'Firmar').click();
     await expect(text(signerPage, 'Firma registrada')).toBeVisible();
   }
-  await signerPage.goto(signerPage.url());
-  await expect(signerPage.getByRole('heading')).toHaveText('Ya firmado');
-  await expect(signerPage.locator('canvas')).toHaveCount(0);
 
   await page.reload();
   const { bytes } = await downloadFrom(button(page, 'Compartir'));
   await inspect(page, 'minutes', bytes);
   expect([verifySeal(bytes), await pdfImageCount(bytes)]).toEqual([true, 3]);
+});
+
+test('check 8: a used signature link says that it is already signed, and offers no pad', async ({
+  page,
+  server,
+  admin,
+  company,
+}) => {
+  const [worker] = await createCrew(admin, company);
+  await admin.post(`/ppe-deliveries/${(await createDelivery(admin, worker)).id}/send`);
+  const signatureLink = await mailedLink(server.inbox, worker);
+  await page.goto(signatureLink);
+  await fill(page, { RUT: worker.rut });
+  await drawSignature(page);
+  await page.getByRole('checkbox').check();
+  await button(page, 'Firmar').click();
+  await expect(text(page, 'Firma registrada')).toBeVisible();
+
+  await page.goto(signatureLink);
+  await expect(page.getByRole('heading')).toHaveText('Ya firmado');
+  await expect(page.locator('canvas')).toHaveCount(0);
 });
 
 test('check 9: a training recorded and signed in airplane mode shows as pending, and syncs into its sealed sheet', async ({

@@ -12,6 +12,8 @@ export interface AppModule {
   permission: Permission;
   /** On a phone: in the tab bar rather than in the slide-in menu. */
   tab?: boolean;
+  /** The first path segments of its other screens. */
+  relatedPaths?: string[];
 }
 
 /** In menu order. A role starts on the first one that it may read. */
@@ -19,6 +21,7 @@ export const appModules: AppModule[] = [
   {
     route: 'index',
     href: '/',
+    relatedPaths: ['/attention', '/hours-worked'],
     label: 'Inicio',
     icon: 'home',
     group: 'Terreno',
@@ -28,6 +31,7 @@ export const appModules: AppModule[] = [
   {
     route: 'audits',
     href: '/audits',
+    relatedPaths: ['/checklist-templates', '/inspection-schedules'],
     label: 'Auditorías',
     icon: 'audit',
     group: 'Terreno',
@@ -55,6 +59,7 @@ export const appModules: AppModule[] = [
   {
     route: 'accidents',
     href: '/accidents',
+    relatedPaths: ['/cause-trees', '/witness-statements'],
     label: 'Accidentes',
     icon: 'accident',
     group: 'Terreno',
@@ -63,6 +68,7 @@ export const appModules: AppModule[] = [
   {
     route: 'iper-matrices',
     href: '/iper-matrices',
+    relatedPaths: ['/iper-versions'],
     label: 'Matrices IPER',
     icon: 'table',
     group: 'Prevención',
@@ -79,6 +85,7 @@ export const appModules: AppModule[] = [
   {
     route: 'committees',
     href: '/committees',
+    relatedPaths: ['/meetings', '/minutes'],
     label: 'Comités',
     icon: 'people',
     group: 'Prevención',
@@ -87,6 +94,7 @@ export const appModules: AppModule[] = [
   {
     route: 'readiness',
     href: '/readiness',
+    relatedPaths: ['/inspection-folders'],
     label: 'DS 44 al día',
     icon: 'seal',
     group: 'Prevención',
@@ -95,6 +103,7 @@ export const appModules: AppModule[] = [
   {
     route: 'documents',
     href: '/documents',
+    relatedPaths: ['/document-receipts'],
     label: 'Documentos',
     icon: 'folder',
     group: 'Prevención',
@@ -119,6 +128,7 @@ export const appModules: AppModule[] = [
   {
     route: 'training-sessions',
     href: '/training-sessions',
+    relatedPaths: ['/training-gaps'],
     label: 'Capacitaciones',
     icon: 'training',
     group: 'Personas',
@@ -127,6 +137,7 @@ export const appModules: AppModule[] = [
   {
     route: 'ppe-deliveries',
     href: '/ppe-deliveries',
+    relatedPaths: ['/ppe-items', '/ppe-replacements'],
     label: 'EPP',
     icon: 'ppe',
     group: 'Personas',

@@ -74,19 +74,20 @@ export function usePages<Item>(
   };
 }
 
-async function downloadAll<C extends Collection>(collection: C, companyId?: string): Promise<number> {
-  const asked = asking();
-  const records: RecordTypes[C][] = [];
+export async function fetchAllPages<Item>(path: string, filters: Filters): Promise<Item[]> {
+  const items: Item[] = [];
   let cursor: string | null = null;
   do {
-    const page: Page<RecordTypes[C]> = await api.get(`/${collection}`, {
-      companyId,
-      cursor,
-      limit: limits.maxPageSize,
-    });
-    records.push(...page.items);
+    const page: Page<Item> = await api.get(path, { ...filters, cursor, limit: limits.maxPageSize });
+    items.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);
+  return items;
+}
+
+async function downloadAll<C extends Collection>(collection: C, companyId?: string): Promise<number> {
+  const asked = asking();
+  const records = await fetchAllPages<RecordTypes[C]>(`/${collection}`, { companyId });
   await keepCollections(asked, { [collection]: records }, companyId);
   return asked.at;
 }

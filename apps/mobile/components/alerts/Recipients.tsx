@@ -1,8 +1,9 @@
-import { chileTime, counted, type AlertRecipient } from '@treile/domain';
+import { chileTime, type AlertRecipient } from '@treile/domain';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { ExpandableList } from '@/components/ui/ExpandableList';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
@@ -12,8 +13,6 @@ import { useNames } from '@/hooks/companies';
 interface RecipientsProps {
   recipients: AlertRecipient[];
 }
-
-const SHOWN = 30;
 
 function standing({ receivedAt, mailedAt, muted }: AlertRecipient): { label: string; tone: Tone } {
   if (receivedAt) return { label: `Recibida, ${chileTime(receivedAt)}`, tone: 'success' };
@@ -35,15 +34,17 @@ export function Recipients({ recipients }: RecipientsProps): ReactElement {
   return (
     <Section title={`Recibida por ${reached.length} de ${recipients.length}`}>
       <Card roomy>
-        {[...recipients.filter(({ receivedAt }) => !receivedAt), ...reached].slice(0, SHOWN).map((recipient) => (
-          <Row key={recipient.userId}>
-            <AppText grow>{nameOf(recipient.userId)}</AppText>
-            <Badge {...standing(recipient)} />
-          </Row>
-        ))}
-        {recipients.length > SHOWN && (
-          <AppText muted>{`Y ${counted(recipients.length - SHOWN, 'persona')} más.`}</AppText>
-        )}
+        <ExpandableList
+          items={[...recipients.filter(({ receivedAt }) => !receivedAt), ...reached]}
+          initialCount={30}
+          moreLabel="Ver más"
+          renderItem={(recipient) => (
+            <Row key={recipient.userId}>
+              <AppText grow>{nameOf(recipient.userId)}</AppText>
+              <Badge {...standing(recipient)} />
+            </Row>
+          )}
+        />
       </Card>
     </Section>
   );

@@ -23,15 +23,15 @@ export function AuditResult({ audit }: AuditResultProps): ReactElement {
       <Row wrap>
         <AuditBadges audit={audit} />
       </Row>
-      <Row wrap style={styles.figures}>
-        <Column gap={0}>
+      <Row wrap gap={12}>
+        <Column gap={0} style={styles.compliance}>
           <AppText variant="figure">{complianceText(audit) ?? '—'}</AppText>
           <AppText variant="small" muted>
             Cumplimiento
           </AppText>
         </Column>
         {(Object.keys(resultLabels) as Result[]).map((result) => (
-          <Column key={result} gap={0}>
+          <Column key={result} gap={0} grow>
             <AppText variant="heading" tone={resultTones[result]}>
               {audit.answers.filter((answer) => answer.result === result).length}
             </AppText>
@@ -57,5 +57,5 @@ export function AuditResult({ audit }: AuditResultProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-end', justifyContent: 'space-between' },
+  compliance: { width: '100%' },
 });

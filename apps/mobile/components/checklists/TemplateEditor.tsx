@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
+import { archiveAction } from '@/components/ui/archiveAction';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Column } from '@/components/ui/Column';
 import { Notice } from '@/components/ui/Notice';
@@ -12,8 +13,7 @@ import { READING_WIDTH } from '@/constants/Layout';
 import { useCan } from '@/hooks/account';
 import { useGutter } from '@/hooks/appearance';
 import { useForm, withEntry } from '@/hooks/form';
-import { goBack } from '@/hooks/navigation';
-import { archiveOnline, createOrEdit } from '@/services/saveOnline';
+import { createOrEdit } from '@/services/saveOnline';
 import { toast } from '@/services/toast';
 import { LineDialog } from './LineDialog';
 import { LineRow } from './LineRow';
@@ -54,10 +54,6 @@ export function TemplateEditor({ template, copyOf }: TemplateEditorProps): React
     setDialog(undefined);
   };
   const add = (heading: boolean) => (): void => setDialog({ id: randomUUID(), heading, text: '', reference: '' });
-  const toggleArchived = async ({ id, archivedAt }: ChecklistTemplate): Promise<void> => {
-    await archiveOnline('checklist-templates', id, !archivedAt);
-    goBack('/checklist-templates');
-  };
   const copy = mayEdit &&
     template && {
       label: 'Copiar y editar',
@@ -74,12 +70,7 @@ export function TemplateEditor({ template, copyOf }: TemplateEditorProps): React
       menu={[
         editable && copy,
         form.dirty && { label: 'Descartar los cambios', icon: 'retry', onPress: form.discard },
-        editable &&
-          template && {
-            label: template.archivedAt ? 'Desarchivar' : 'Archivar',
-            icon: 'archive',
-            onPress: () => toggleArchived(template),
-          },
+        editable && template && archiveAction('checklist-templates', template),
       ]}
     >
       <Notice tone="danger" text={form.error} />

@@ -19,6 +19,7 @@ import { AppText } from '@/components/ui/AppText';
 import { archiveAction } from '@/components/ui/archiveAction';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { ExpandableList } from '@/components/ui/ExpandableList';
 import { Facts } from '@/components/ui/Facts';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { Notice } from '@/components/ui/Notice';
@@ -75,21 +76,26 @@ export function CommitteeScreen(): ReactElement {
         </Card>
         <Section title="Reuniones y actas">
           {meetings.length === 0 && <AppText muted>El comité se reúne una vez al mes.</AppText>}
-          {meetings.map(({ id: meetingId, scheduledAt, place, state, minutes }) => (
-            <LinkCard
-              key={meetingId}
-              title={formatInstant(scheduledAt)}
-              detail={dotted(
-                place,
-                minutes
-                  ? `Acta: ${signingStateLabels[minutes.state].toLowerCase().replace('firmado', 'firmada')}`
-                  : state === 'held' && 'Sin acta',
-              )}
-              onPress={() => router.push(`/meetings/${meetingId}`)}
-            >
-              <Badge label={meetingStateLabels[state]} tone={meetingTones[state]} />
-            </LinkCard>
-          ))}
+          <ExpandableList
+            items={meetings}
+            initialCount={4}
+            moreLabel="Ver reuniones anteriores"
+            renderItem={({ id: meetingId, scheduledAt, place, state, minutes }) => (
+              <LinkCard
+                key={meetingId}
+                title={formatInstant(scheduledAt)}
+                detail={dotted(
+                  place,
+                  minutes
+                    ? `Acta: ${signingStateLabels[minutes.state].toLowerCase().replace('firmado', 'firmada')}`
+                    : state === 'held' && 'Sin acta',
+                )}
+                onPress={() => router.push(`/meetings/${meetingId}`)}
+              >
+                <Badge label={meetingStateLabels[state]} tone={meetingTones[state]} />
+              </LinkCard>
+            )}
+          />
         </Section>
         <Section
           title="Integrantes"

@@ -1,4 +1,4 @@
-import { counted, dotted, fold, NOTICE_DAYS, type Committee } from '@treile/domain';
+import { counted, dotted, NOTICE_DAYS, type Committee } from '@treile/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
@@ -9,22 +9,16 @@ import { Row } from '@/components/ui/Row';
 import type { TableColumn } from '@/components/ui/TableRow';
 import { TwoLines } from '@/components/ui/TwoLines';
 import { useCan } from '@/hooks/account';
-import { useCompanyId, useNames } from '@/hooks/companies';
-import { isBlank, useList, useUrlFilters, type ListRules } from '@/hooks/lists';
+import { useCommittees } from '@/hooks/committees';
+import { useNames } from '@/hooks/companies';
+import { isBlank, useUrlFilters } from '@/hooks/lists';
 import { CommitteeDialog } from './CommitteeDialog';
-
-const listRules: ListRules<Committee> = {
-  collection: 'committees',
-  defaultSort: '-validUntil',
-  sorts: { name: ({ name }) => fold(name), validUntil: ({ validUntil }) => validUntil },
-  searchText: ({ name }) => name,
-};
 
 const validity = ({ validUntil }: Committee): ReactElement => <DeadlineBadge due={validUntil} notice={NOTICE_DAYS} />;
 
 export function CommitteesScreen(): ReactElement {
   const [filters] = useUrlFilters();
-  const committees = useList(listRules, { ...filters, companyId: useCompanyId() });
+  const committees = useCommittees(filters);
   const nameOf = useNames();
   const [adding, setAdding] = useState(false);
   const add = useCan('committees.edit') && {

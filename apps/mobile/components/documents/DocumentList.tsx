@@ -1,6 +1,7 @@
 import { chileDay, counted, documentKindLabels, dotted, formatDay, type LibraryDocument } from '@treile/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import type { Actions } from '@/components/ui/Button';
 import { DeadlineBadge } from '@/components/ui/DeadlineBadge';
 import { Icon } from '@/components/ui/Icon';
 import { RecordList } from '@/components/ui/RecordList';
@@ -15,6 +16,7 @@ type Entry = Folder | LibraryDocument;
 interface DocumentListProps {
   folders: Folder[];
   documents: LoadedList<LibraryDocument>;
+  uploadAction: Actions[number];
   onOpenFolder: (folder: Folder) => void;
 }
 
@@ -53,7 +55,7 @@ const columns: TableColumn<Entry>[] = [
   },
 ];
 
-export function DocumentList({ folders, documents, onOpenFolder }: DocumentListProps): ReactElement {
+export function DocumentList({ folders, documents, uploadAction, onOpenFolder }: DocumentListProps): ReactElement {
   return (
     <RecordList<Entry>
       list={{ ...documents, items: [...folders, ...documents.items] }}
@@ -63,6 +65,7 @@ export function DocumentList({ folders, documents, onOpenFolder }: DocumentListP
       empty={{
         icon: 'folder',
         text: 'Aquí van los reglamentos, protocolos y procedimientos que todo el equipo consulta.',
+        action: uploadAction,
       }}
     />
   );

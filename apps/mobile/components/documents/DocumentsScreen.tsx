@@ -10,7 +10,7 @@ import { useCan } from '@/hooks/account';
 import { useDesktop } from '@/hooks/appearance';
 import { useCompanyId } from '@/hooks/companies';
 import { photographDocument, useDocuments, useFolders, type Place } from '@/hooks/documents';
-import { isFiltered, useUrlFilters } from '@/hooks/lists';
+import { isBlank, isFiltered, useUrlFilters } from '@/hooks/lists';
 import { pickFiles, type PickedFile } from '@/services/uploads';
 import { DocumentList } from './DocumentList';
 import { FolderDialog } from './FolderDialog';
@@ -48,18 +48,18 @@ export function DocumentsScreen(): ReactElement {
   const open = (to: Place): void =>
     choose({ owner: to.companyId ? undefined : 'organization', folder: to.folder, q: '', kind: '', archived: '' });
   const upload = (files: PickedFile[]): void => setDialog(files.length > 0 ? files : undefined);
+  const uploadAction = mayEdit && {
+    label: 'Subir archivos',
+    icon: 'import' as const,
+    onPress: () => pickFiles({ multiple: true }).then(upload),
+  };
+  const isEmpty = inside.length === 0 && isBlank(documents, filters);
   const close = (): void => setDialog(undefined);
   return (
     <Screen
       title="Documentos"
       subtitle={desktop && !searching ? names.join(' › ') : undefined}
-      primary={
-        mayEdit && {
-          label: 'Subir archivos',
-          icon: 'import',
-          onPress: () => pickFiles({ multiple: true }).then(upload),
-        }
-      }
+      primary={!isEmpty && uploadAction}
       actions={[mayEdit && { label: 'Nueva carpeta', icon: 'folder', onPress: () => setDialog('new') }]}
       menu={[
         mayEdit && { label: 'Fotografiar', icon: 'camera', onPress: () => photographDocument().then(upload) },
@@ -90,7 +90,7 @@ export function DocumentsScreen(): ReactElement {
       <View style={styles.columns}>
         {desktop && <FolderTree folders={folders} current={searching ? undefined : place} onOpen={open} />}
         <View style={styles.list}>
-          <DocumentList folders={inside} documents={documents} onOpenFolder={open} />
+          <DocumentList folders={inside} documents={documents} uploadAction={uploadAction} onOpenFolder={open} />
         </View>
       </View>
       {typeof dialog === 'string' && (

@@ -27,13 +27,13 @@ export function Receipts({ document: { id, version } }: ReceiptsProps): ReactEle
   const signed = roster.filter((worker) => signedIds.has(worker.id)).length;
   return (
     <Section
-      title={`Recepción de la versión ${version}`}
+      title="Recepción"
       action={handout && { label: 'Pedir firmas', icon: 'sign', onPress: () => setAsking(true) }}
     >
       {data && (
         <AppText
           muted
-        >{`La firmaron ${formatNumber(signed)} de ${counted(roster.length, 'persona')}. Cada comprobante queda en la ficha de quien firma.`}</AppText>
+        >{`${formatNumber(signed)} de ${counted(roster.length, 'persona')} con la versión ${version} recibida. Cada comprobante queda en la ficha de quien firma.`}</AppText>
       )}
       <UnsignedBatch<DocumentReceipt> kind="document_receipt" only={({ documentId }) => documentId === id} />
       {asking && handout && (

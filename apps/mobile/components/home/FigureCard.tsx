@@ -1,22 +1,24 @@
 import type { Indicator } from '@treile/domain';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
-import { useDesktop } from '@/hooks/appearance';
 
 interface FigureCardProps {
   indicator: Indicator;
   onPress: () => void;
 }
 
+const MIN_CARD_WIDTH = 150;
+
 export function FigureCard({ indicator, onPress }: FigureCardProps): ReactElement {
   const { label, value, request, detail, alarming, formula, working } = indicator;
+  const { fontScale } = useWindowDimensions();
   const [explaining, setExplaining] = useState(false);
   return (
-    <View style={[styles.place, { flexBasis: useDesktop() ? '22%' : '45%' }]}>
+    <View style={[styles.cell, { minWidth: MIN_CARD_WIDTH * fontScale }]}>
       <Card role="link" aria-label={`${label}: ${value ?? request}. ${detail}`} onPress={onPress} style={styles.card}>
         <AppText variant="small" muted>
           {label}
@@ -35,6 +37,7 @@ export function FigureCard({ indicator, onPress }: FigureCardProps): ReactElemen
       <IconButton
         label={`Cómo se calcula: ${label}`}
         icon="info"
+        size={16}
         style={styles.corner}
         onPress={() => setExplaining(true)}
       />
@@ -50,7 +53,7 @@ export function FigureCard({ indicator, onPress }: FigureCardProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  place: { flexGrow: 1, alignSelf: 'stretch' },
+  cell: { flexGrow: 1, flexBasis: '22%', alignSelf: 'stretch' },
   card: { flex: 1, gap: 0, paddingHorizontal: 12, paddingVertical: 14 },
-  corner: { position: 'absolute', top: 0, right: 0 },
+  corner: { position: 'absolute', top: 0, right: -6 },
 });

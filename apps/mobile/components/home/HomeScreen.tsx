@@ -31,7 +31,10 @@ export function HomeScreen(): ReactElement {
     <Screen
       title="Inicio"
       subtitle={label}
-      actions={[exportAction('/dashboard/report', query, 'Informe PDF')]}
+      actions={[
+        exportAction('/dashboard/register', query, 'Registro legal'),
+        exportAction('/dashboard/report', query, 'Informe PDF'),
+      ]}
       primary={{ label: 'Registrar', icon: 'add', onPress: () => setEntryOpen(true) }}
     >
       <Page>
@@ -42,8 +45,7 @@ export function HomeScreen(): ReactElement {
         <Row wrap gap={0}>
           <FilterPicker {...picker} />
           <Column grow />
-          <Button kind="plain" label="Horas" onPress={() => openPath(hoursPath)} />
-          <Button kind="plain" {...exportAction('/dashboard/register', query, 'Registro legal')} />
+          <Button kind="plain" icon="clock" label="Horas y dotación" onPress={() => openPath(hoursPath)} />
         </Row>
         {dashboard ? (
           <>

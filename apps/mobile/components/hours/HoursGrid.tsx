@@ -22,6 +22,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useDesktop } from '@/hooks/appearance';
 import { useCompanyId } from '@/hooks/companies';
 import { usePeriod } from '@/hooks/dashboard';
 import { useForm } from '@/hooks/form';
@@ -53,6 +54,7 @@ function monthsToSave(typed: Record<string, string>): MonthOfHours[] {
 export function HoursGrid({ saved }: HoursGridProps): ReactElement {
   const companyId = useCompanyId();
   const [period, picker] = usePeriod((offered) => monthsIn(offered).length === 12);
+  const desktop = useDesktop();
   const months = monthsIn(period);
   const [bySex, setBySex] = useState(
     saved.some(({ femaleHours, femaleWorkers }) => (femaleHours ?? femaleWorkers) !== null),
@@ -98,7 +100,8 @@ export function HoursGrid({ saved }: HoursGridProps): ReactElement {
           </View>
         </Row>
         <AppText variant="small" muted>
-          Copie las celdas en Excel y péguelas en la primera casilla. Sin dotación se usa la que declara la empresa.
+          {desktop && 'Puede copiar las celdas en Excel y pegarlas en la primera casilla. '}Sin dotación se usa la que
+          declara la empresa.
         </AppText>
         <Notice tone="danger" text={form.error} />
         <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>

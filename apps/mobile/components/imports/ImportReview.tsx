@@ -25,7 +25,6 @@ import { useGutter } from '@/hooks/appearance';
 import { useCompanyId, useUsualSiteId } from '@/hooks/companies';
 import { api } from '@/services/api';
 import { confirm } from '@/services/confirm';
-import { refreshFieldPack } from '@/services/queryClient';
 import { sendOnline } from '@/services/saveOnline';
 import { toast } from '@/services/toast';
 import { FixRowDialog } from './FixRowDialog';
@@ -96,7 +95,6 @@ export function ImportReview({
       ...input,
       mapping: { ...mapping, name, siteId: takesSite ? siteId : null },
     });
-    void refreshFieldPack();
     toast.success(
       `Importación lista: ${dotted(counted(result.added, 'fila agregada', 'filas agregadas'), result.updated > 0 && counted(result.updated, 'actualizada'))}.`,
     );

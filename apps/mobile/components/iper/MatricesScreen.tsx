@@ -15,7 +15,7 @@ import { levelTones } from '@/constants/Tones';
 import { useCan } from '@/hooks/account';
 import { useNames } from '@/hooks/companies';
 import { useMatrices } from '@/hooks/iper';
-import { useUrlFilters } from '@/hooks/lists';
+import { isBlank, useUrlFilters } from '@/hooks/lists';
 import { MatrixDialog } from './MatrixDialog';
 
 function levels({ id, counts }: MatrixSummary): ReactElement {
@@ -41,6 +41,7 @@ export function MatricesScreen(): ReactElement {
     icon: 'import' as const,
     onPress: () => router.push('/import/iper'),
   };
+  const add = mayEdit && { label: 'Nueva matriz', icon: 'add' as const, onPress: () => setAdding(true) };
   const heading = ({ name, siteId, version }: MatrixSummary): ReactElement => (
     <TwoLines
       title={name}
@@ -63,7 +64,7 @@ export function MatricesScreen(): ReactElement {
     <Screen
       title="Matrices IPER"
       actions={[matrices.items.length > 0 && importing]}
-      primary={mayEdit && { label: 'Nueva matriz', icon: 'add', onPress: () => setAdding(true) }}
+      primary={!isBlank(matrices, filters) && add}
     >
       <FilterBar searchLabel="Buscar matriz" filters={[archivedFilter]} />
       <RecordList
@@ -78,7 +79,12 @@ export function MatricesScreen(): ReactElement {
           </>
         )}
         onOpen={({ id }) => router.push(`/iper-matrices/${id}`)}
-        empty={{ icon: 'table', text: 'Traiga la matriz que ya tiene en Excel, tal como está.', action: importing }}
+        empty={{
+          icon: 'table',
+          text: 'Traiga la matriz que ya tiene en Excel, tal como está.',
+          action: importing,
+          secondaryAction: add,
+        }}
       />
       {adding && <MatrixDialog onClose={() => setAdding(false)} />}
     </Screen>

@@ -12,7 +12,7 @@ import { TwoLines } from '@/components/ui/TwoLines';
 import { optionsOf } from '@/components/ui/options';
 import type { Tone } from '@/constants/Colors';
 import { useCompanyId, useNames } from '@/hooks/companies';
-import { usePages, useUrlFilters } from '@/hooks/lists';
+import { fetchAllPages, isBlank, usePages, useUrlFilters } from '@/hooks/lists';
 import { openModule } from '@/hooks/navigation';
 import { InformDialog } from './InformDialog';
 
@@ -36,20 +36,24 @@ const needsNotice = ({ standing }: InformedWorker): boolean => standing === 'mis
 
 export function NoticesScreen(): ReactElement {
   const [filters] = useUrlFilters();
-  const people = usePages<InformedWorker>('/informed-workers', { ...filters, companyId: useCompanyId() });
+  const query = { ...filters, companyId: useCompanyId() };
+  const people = usePages<InformedWorker>('/informed-workers', query);
   const nameOf = useNames();
   const [informing, setInforming] = useState<string[]>();
+  const informAll = async (): Promise<void> => {
+    const hasMorePages = people.loadMore && !people.offline;
+    const everyone = hasMorePages ? await fetchAllPages<InformedWorker>('/informed-workers', query) : people.items;
+    setInforming(everyone.filter(needsNotice).map(({ id }) => id));
+  };
   const who = ({ name, position, siteId }: InformedWorker): ReactElement => (
     <TwoLines title={name} detail={dotted(position, siteId && nameOf(siteId))} />
   );
   return (
     <Screen
       title="Información de riesgos"
-      primary={{
-        label: 'Informar riesgos',
-        icon: 'add',
-        onPress: () => setInforming(people.items.filter(needsNotice).map(({ id }) => id)),
-      }}
+      primary={
+        (people.offline || !isBlank(people, filters)) && { label: 'Informar riesgos', icon: 'add', onPress: informAll }
+      }
     >
       <AboveList>
         <UnsignedBatch kind="risk_notice" />

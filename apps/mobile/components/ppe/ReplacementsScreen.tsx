@@ -27,10 +27,12 @@ export function ReplacementsScreen(): ReactElement {
         list={due}
         columns={columns}
         card={(each) => (
-          <Row>
-            <TwoLines title={each.workerName} detail={each.name} />
-            {deadline(each)}
-          </Row>
+          <>
+            <Row>
+              <TwoLines title={each.workerName} detail={each.name} />
+            </Row>
+            <Row>{deadline(each)}</Row>
+          </>
         )}
         onOpen={(each) => setWorkerId(each.workerId)}
         empty={{ icon: 'ppe', text: `Nada vence en los próximos ${NOTICE_DAYS} días.` }}

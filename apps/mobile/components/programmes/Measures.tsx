@@ -14,8 +14,8 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ExpandableList } from '@/components/ui/ExpandableList';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { findingStateTones } from '@/constants/Tones';
@@ -31,11 +31,8 @@ interface MeasuresProps {
   open: boolean;
 }
 
-const PAGE = 30;
-
 export function Measures({ programme, followed, open }: MeasuresProps): ReactElement {
   const [nameOf, day, user] = [useNames(), useToday(), useUser()];
-  const [shown, setShown] = useState(PAGE);
   const [edited, setEdited] = useState<Measure>();
   const add = (): void =>
     setEdited({
@@ -51,31 +48,33 @@ export function Measures({ programme, followed, open }: MeasuresProps): ReactEle
       title={counted(programme.measures.length, 'medida')}
       action={open && { label: 'Agregar medida', icon: 'add', onPress: add }}
     >
-      {programme.measures.slice(0, shown).map((measure) => {
-        const finding = followed.find(({ id }) => id === measure.id);
-        const { ownerId, dueDate } = finding ?? measure;
-        const state = finding && findingState(finding, day);
-        return (
-          <Card
-            key={measure.id}
-            role="button"
-            onPress={
-              open ? (): void => setEdited(measure) : finding && ((): void => router.push(`/findings/${finding.id}`))
-            }
-          >
-            <AppText variant="strong">{measure.text}</AppText>
-            <Row>
-              <AppText variant="small" muted grow>
-                {[measure.about, dotted(nameOf(ownerId), formatDay(dueDate))].join('\n').trim()}
-              </AppText>
-              {state && <Badge label={findingStateLabels[state]} tone={findingStateTones[state]} />}
-            </Row>
-          </Card>
-        );
-      })}
-      {programme.measures.length > shown && (
-        <Button kind="outlined" label="Ver más medidas" onPress={() => setShown(shown * 2)} />
-      )}
+      <ExpandableList
+        items={programme.measures}
+        initialCount={30}
+        moreLabel="Ver más medidas"
+        renderItem={(measure) => {
+          const finding = followed.find(({ id }) => id === measure.id);
+          const { ownerId, dueDate } = finding ?? measure;
+          const state = finding && findingState(finding, day);
+          return (
+            <Card
+              key={measure.id}
+              role="button"
+              onPress={
+                open ? (): void => setEdited(measure) : finding && ((): void => router.push(`/findings/${finding.id}`))
+              }
+            >
+              <AppText variant="strong">{measure.text}</AppText>
+              <Row>
+                <AppText variant="small" muted grow>
+                  {[measure.about, dotted(nameOf(ownerId), formatDay(dueDate))].join('\n').trim()}
+                </AppText>
+                {state && <Badge label={findingStateLabels[state]} tone={findingStateTones[state]} />}
+              </Row>
+            </Card>
+          );
+        }}
+      />
       {edited && <MeasureDialog programme={programme} measure={edited} onClose={() => setEdited(undefined)} />}
     </Section>
   );

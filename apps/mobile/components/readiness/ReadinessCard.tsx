@@ -1,4 +1,4 @@
-import { abridge, dotted, type ReadinessItem } from '@treile/domain';
+import { dotted, type ReadinessItem } from '@treile/domain';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -26,7 +26,14 @@ export function ReadinessCard({ item, text, reference, status, reason, records, 
         <Row wrap>
           {wanting && <Button kind="outlined" label={fix.title} onPress={() => openPath(fix.path)} />}
           {sources.map(({ title, path }) => (
-            <Button key={path} kind="plain" icon="file" label={abridge(title, 36)} onPress={() => openPath(path)} />
+            <Button
+              key={path}
+              kind="plain"
+              icon="file"
+              label={title}
+              style={{ maxWidth: '100%' }}
+              onPress={() => openPath(path)}
+            />
           ))}
         </Row>
       )}

@@ -40,7 +40,7 @@ export function ReadinessScreen(): ReactElement {
         role="button"
         aria-pressed={status === chosen}
         onPress={() => choose({ status: status === chosen ? '' : status })}
-        style={[{ flexGrow: 1, flexBasis: desktop ? '20%' : '45%', gap: 0, padding: 12 }, look]}
+        style={[{ flexGrow: 1, alignSelf: 'stretch', flexBasis: desktop ? '20%' : '45%', gap: 0, padding: 12 }, look]}
       >
         <AppText variant="figure" tone={tone}>
           {items.filter((item) => item.status === status).length}

@@ -1,7 +1,7 @@
 import type { InspectionSchedule } from '@treile/domain';
 import { router } from 'expo-router';
 import { Fragment, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
@@ -19,8 +19,12 @@ interface DueInspectionsProps {
   frame?: ComponentType<{ children: ReactNode }>;
 }
 
+/** With less room than this for the text, the button wraps below it. */
+const MIN_TEXT_WIDTH = 140;
+
 export function DueInspections({ most, frame: Frame = Fragment }: DueInspectionsProps): ReactElement | null {
   const due = useDueSchedules();
+  const { fontScale } = useWindowDimensions();
   const titlesOf = useScheduleTitles();
   const actionFor = useInspectAction();
   if (due.length === 0) return null;
@@ -28,7 +32,7 @@ export function DueInspections({ most, frame: Frame = Fragment }: DueInspections
     const action = actionFor(schedule);
     return (
       <Card key={schedule.id} style={styles.card}>
-        <Column gap={4} grow>
+        <Column gap={4} grow style={{ minWidth: MIN_TEXT_WIDTH * fontScale }}>
           <Row>
             <TwoLines {...titlesOf(schedule)} />
           </Row>
@@ -55,5 +59,5 @@ export function DueInspections({ most, frame: Frame = Fragment }: DueInspections
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: 12 },
 });

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useForm } from '@/hooks/form';
-import { refreshFieldPack } from '@/services/queryClient';
 import { createOrEdit } from '@/services/saveOnline';
 import { RoleField } from './RoleField';
 
@@ -16,12 +15,7 @@ export function UserDialog({ person, onClose }: UserDialogProps): ReactElement {
   const form = useForm({
     schema: userEditSchema,
     initial: person,
-    async save(input) {
-      await createOrEdit('users', person.id, input);
-      onClose();
-      // It may have been the user's own role.
-      void refreshFieldPack();
-    },
+    save: (input) => createOrEdit('users', person.id, input).then(onClose),
   });
   return (
     <FormDialog title={person.name} form={form} onClose={onClose}>

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, TOUCH } from '@/constants/Layout';
+import { BAR_FONT_SCALE, RADIUS, TOUCH } from '@/constants/Layout';
 import { useDesktop } from '@/hooks/appearance';
 import { useCompany, useCompanyId } from '@/hooks/companies';
 import { Brand } from './Brand';
@@ -30,13 +30,13 @@ export function CompanyButton({ caption }: CompanyButtonProps): ReactElement {
           {!desktop && <Logo />}
           <View style={styles.shrink}>
             <Row gap={4}>
-              <AppText variant="heading" numberOfLines={1} style={styles.shrink}>
+              <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={BAR_FONT_SCALE} style={styles.shrink}>
                 {name}
               </AppText>
               <Icon name="down" size={16} />
             </Row>
             {caption ? (
-              <AppText variant="small" muted numberOfLines={1}>
+              <AppText variant="small" muted numberOfLines={1} maxFontSizeMultiplier={BAR_FONT_SCALE}>
                 {caption}
               </AppText>
             ) : null}

@@ -17,7 +17,7 @@ export function ModuleMenu({ modules, onChoose }: ModuleMenuProps): ReactElement
   const unattended = useUnattendedAlerts();
   return (
     <ScrollView role="navigation" contentContainerStyle={styles.menu}>
-      {modules.map(({ href, label, icon, group }, index) => (
+      {modules.map(({ href, relatedPaths, label, icon, group }, index) => (
         <View key={href}>
           {group !== modules[index - 1]?.group && (
             <View style={styles.group}>
@@ -27,7 +27,7 @@ export function ModuleMenu({ modules, onChoose }: ModuleMenuProps): ReactElement
           <MenuEntry
             label={label}
             icon={icon}
-            current={href === section}
+            current={href === section || relatedPaths?.includes(section)}
             unattended={href === '/alerts' ? unattended : 0}
             onPress={() => {
               onChoose?.();

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { BAR_FONT_SCALE } from '@/constants/Layout';
 import { appModules } from '@/constants/Modules';
 import { useModules } from '@/hooks/account';
 import { useUnattendedAlerts } from '@/hooks/alerts';
@@ -50,7 +51,7 @@ export function ModuleTabs(): ReactElement {
                 <AppText
                   variant={focused ? 'label' : 'small'}
                   numberOfLines={1}
-                  maxFontSizeMultiplier={1.2}
+                  maxFontSizeMultiplier={BAR_FONT_SCALE}
                   style={{ color }}
                 >
                   {module.label}

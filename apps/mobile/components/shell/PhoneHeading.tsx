@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { Progress } from '@/components/ui/Progress';
+import { BAR_FONT_SCALE } from '@/constants/Layout';
 import { goBack } from '@/hooks/navigation';
 import { CompanyButton } from './CompanyButton';
 import { HeaderBar } from './HeaderBar';
@@ -29,11 +30,11 @@ export function PhoneHeading({
           <>
             <IconButton icon="back" label="Volver" onPress={() => goBack(parent)} />
             <Column gap={0} grow style={styles.titles}>
-              <AppText role="heading" variant="heading" numberOfLines={1}>
+              <AppText role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={BAR_FONT_SCALE}>
                 {title}
               </AppText>
               {subtitle ? (
-                <AppText variant="small" muted numberOfLines={1}>
+                <AppText variant="small" muted numberOfLines={2} maxFontSizeMultiplier={BAR_FONT_SCALE}>
                   {subtitle}
                 </AppText>
               ) : null}
@@ -53,5 +54,5 @@ export function PhoneHeading({
 }
 
 const styles = StyleSheet.create({
-  titles: { paddingHorizontal: 4 },
+  titles: { padding: 4 },
 });

@@ -1,7 +1,8 @@
 import { dotted, formatInstant, signableRules, type Channel, type SignatureRequest } from '@treile/domain';
 import { useState, type ReactElement } from 'react';
 import { ActionMenu } from '@/components/ui/ActionMenu';
-import { Button, type Actions } from '@/components/ui/Button';
+import type { Actions } from '@/components/ui/Button';
+import { ExpandableList } from '@/components/ui/ExpandableList';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { Section } from '@/components/ui/Section';
 import { useCan, useOrganization } from '@/hooks/account';
@@ -19,8 +20,6 @@ interface SignerListProps extends Signing {
   detailOf?: (signer: SignatureRequest) => string | undefined;
 }
 
-const SHOWN_AT_A_TIME = 30;
-
 /** Who has signed and who is missing, with every way of getting a signature. */
 export function SignerList({ detailOf, ...signing }: SignerListProps): ReactElement | null {
   const { signers } = signing.record;
@@ -28,7 +27,6 @@ export function SignerList({ detailOf, ...signing }: SignerListProps): ReactElem
   const smsAvailable = useOrganization()?.smsAvailable;
   const workers = useLocalRecords('workers');
   const [opened, setOpened] = useState<{ signer: SignatureRequest; url?: string }>();
-  const [shown, setShown] = useState(SHOWN_AT_A_TIME);
   const close = (): void => setOpened(undefined);
   const signed = signers.filter(({ signedAt }) => signedAt).length;
   if (signers.length === 0) return null;
@@ -74,22 +72,24 @@ export function SignerList({ detailOf, ...signing }: SignerListProps): ReactElem
         signers.length > 1 && { label: 'Enviar enlaces', icon: 'mail', onPress: sendAll }
       }
     >
-      {signers.slice(0, shown).map((signer) => (
-        <LinkCard
-          key={signer.id}
-          title={signer.signerName}
-          detail={
-            signer.declineReason ??
-            dotted(signer.signedAt ? formatInstant(signer.signedAt) : signer.capacity, detailOf?.(signer))
-          }
-        >
-          <RequestBadge request={signer} />
-          {mayAsk && !signer.signedAt && <ActionMenu label="Pedir la firma" actions={actionsFor(signer)} />}
-        </LinkCard>
-      ))}
-      {signers.length > shown && (
-        <Button kind="outlined" label="Ver más" onPress={() => setShown(shown + SHOWN_AT_A_TIME)} />
-      )}
+      <ExpandableList
+        items={signers}
+        initialCount={30}
+        moreLabel="Ver más"
+        renderItem={(signer) => (
+          <LinkCard
+            key={signer.id}
+            title={signer.signerName}
+            detail={
+              signer.declineReason ??
+              dotted(signer.signedAt ? formatInstant(signer.signedAt) : signer.capacity, detailOf?.(signer))
+            }
+          >
+            <RequestBadge request={signer} />
+            {mayAsk && !signer.signedAt && <ActionMenu label="Pedir la firma" actions={actionsFor(signer)} />}
+          </LinkCard>
+        )}
+      />
       {opened &&
         (opened.url ? (
           <LinkDialog signerName={opened.signer.signerName} url={opened.url} onClose={close} />

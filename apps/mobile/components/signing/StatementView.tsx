@@ -28,7 +28,7 @@ export function StatementView({ content, forSigner }: StatementViewProps): React
             <Column key={index} gap={0}>
               <AppText>{row.title}</AppText>
               <AppText variant="small" muted>
-                {row.details.join(' · ')}
+                {row.details.join('\n')}
               </AppText>
             </Column>
           ))}

@@ -17,7 +17,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   return (
     <Row gap={4} style={[styles.badge, { backgroundColor: useColors().tones[tone].soft }]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <AppText variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+      <AppText variant="label" tone={tone} style={styles.label}>
         {label}
       </AppText>
     </Row>

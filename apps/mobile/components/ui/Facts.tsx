@@ -8,18 +8,18 @@ import { Row } from './Row';
 interface FactsProps {
   /** Label to value. Those with no value are left out. */
   facts: Record<string, string | false | null | undefined>;
-  /** On a desktop. A phone always has two. */
+  /** On a desktop; a phone has two. A value that is wider than its column takes more of the row. */
   columns?: number;
 }
 
 export function Facts({ facts, columns = 3 }: FactsProps): ReactElement {
-  const width = `${100 / (useDesktop() ? columns : 2)}%` as const;
+  const minWidth = `${100 / (useDesktop() ? columns : 2)}%` as const;
   return (
     <Row wrap top gap={0} style={styles.grid}>
       {Object.entries(facts)
         .filter(([, value]) => value)
         .map(([label, value]) => (
-          <Column key={label} gap={0} style={[styles.fact, { width }]}>
+          <Column key={label} gap={0} style={[styles.fact, { minWidth }]}>
             <AppText variant="small" muted>
               {label}
             </AppText>
@@ -32,5 +32,5 @@ export function Facts({ facts, columns = 3 }: FactsProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { marginVertical: -6 },
-  fact: { paddingRight: 12, paddingVertical: 6 },
+  fact: { maxWidth: '100%', paddingRight: 12, paddingVertical: 6 },
 });

@@ -10,15 +10,24 @@ import { Touchable } from './Touchable';
 
 interface IconButtonProps extends Action {
   icon: IconName;
+  size?: number;
   tone?: Tone;
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ label, icon, onPress, destructive, tone, style }: IconButtonProps): ReactElement {
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  destructive,
+  size = 22,
+  tone,
+  style,
+}: IconButtonProps): ReactElement {
   const [busy, run] = useTask();
   return (
     <Touchable aria-label={label} aria-busy={busy} onPress={() => run(onPress)} style={[styles.button, style]}>
-      <Icon name={icon} size={22} tone={destructive ? 'danger' : tone} />
+      <Icon name={icon} size={size} tone={destructive ? 'danger' : tone} />
     </Touchable>
   );
 }

@@ -11,7 +11,7 @@ const LAPWING =
 
 export function Logo({ size = 32 }: LogoProps): ReactElement {
   return (
-    <Svg width={size} height={size} viewBox="0 0 48 48" aria-hidden>
+    <Svg width={size} height={size} viewBox="0 0 48 48" aria-hidden style={{ flexShrink: 0 }}>
       <Rect width={48} height={48} rx={11} fill={palettes.light.primary} />
       <Path d={LAPWING} fill={palettes.light.surface} />
       <Circle cx={29} cy={20.5} r={2.3} fill="#D9381E" />

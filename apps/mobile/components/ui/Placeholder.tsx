@@ -12,10 +12,11 @@ export interface PlaceholderProps {
   icon: IconName;
   text: string;
   action?: Actions[number];
+  secondaryAction?: Actions[number];
 }
 
 /** Stands where there is nothing to show, and says what to do next. */
-export function Placeholder({ icon, text, action }: PlaceholderProps): ReactElement {
+export function Placeholder({ icon, text, action, secondaryAction }: PlaceholderProps): ReactElement {
   return (
     <Column gap={16} style={styles.placeholder}>
       <View style={[styles.disc, { backgroundColor: useColors().tones.info.soft }]}>
@@ -25,6 +26,7 @@ export function Placeholder({ icon, text, action }: PlaceholderProps): ReactElem
         {text}
       </AppText>
       {action && <Button {...action} />}
+      {secondaryAction && <Button {...secondaryAction} kind="plain" />}
     </Column>
   );
 }

@@ -14,8 +14,8 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
     <Column gap={8}>
-      <Row style={action ? undefined : styles.heading}>
-        <AppText role="heading" aria-level={2} variant="small" muted grow style={styles.title}>
+      <Row wrap gap={0} style={action ? undefined : styles.heading}>
+        <AppText role="heading" aria-level={2} variant="small" muted style={styles.title}>
           {title}
         </AppText>
         {action && <Button {...action} kind="plain" />}
@@ -27,5 +27,5 @@ export function Section({ title, action, children }: SectionProps): ReactElement
 
 const styles = StyleSheet.create({
   heading: { paddingTop: 4 },
-  title: { textTransform: 'uppercase', letterSpacing: 0.3 },
+  title: { flexGrow: 1, flexShrink: 1, textTransform: 'uppercase', letterSpacing: 0.3 },
 });

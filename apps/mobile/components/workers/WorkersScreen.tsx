@@ -3,13 +3,14 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useSiteFilter } from '@/components/companies/useSiteFilter';
 import { Screen } from '@/components/shell/Screen';
+import type { Action } from '@/components/ui/Button';
 import { FilterBar, type Filter } from '@/components/ui/FilterBar';
 import { RecordList } from '@/components/ui/RecordList';
 import { Row } from '@/components/ui/Row';
 import type { TableColumn } from '@/components/ui/TableRow';
 import { TwoLines } from '@/components/ui/TwoLines';
 import { useNames } from '@/hooks/companies';
-import { useUrlFilters } from '@/hooks/lists';
+import { isBlank, useUrlFilters } from '@/hooks/lists';
 import { useWorkers } from '@/hooks/workers';
 import { WorkerDialog } from './WorkerDialog';
 
@@ -30,6 +31,7 @@ export function WorkersScreen(): ReactElement {
   const workers = useWorkers(filters);
   const nameOf = useNames();
   const [adding, setAdding] = useState(false);
+  const add: Action = { label: 'Agregar persona', icon: 'add', onPress: () => setAdding(true) };
   const columns: TableColumn<Worker>[] = [
     { title: 'Nombre', flex: 2, sort: 'name', cell: ({ name }) => <TwoLines title={name} /> },
     { title: 'RUT', width: 140, sort: 'rut', cell: ({ rut }) => rut },
@@ -40,7 +42,7 @@ export function WorkersScreen(): ReactElement {
     <Screen
       title="Trabajadores"
       actions={[workers.items.length > 0 && importRoster]}
-      primary={{ label: 'Agregar persona', icon: 'add', onPress: () => setAdding(true) }}
+      primary={!isBlank(workers, filters) && add}
     >
       <FilterBar searchLabel="Buscar por nombre, RUT o cargo" filters={[useSiteFilter(), stateFilter]} />
       <RecordList
@@ -56,6 +58,7 @@ export function WorkersScreen(): ReactElement {
           icon: 'worker',
           text: 'Cargue la nómina desde Excel o desde su sistema de remuneraciones.',
           action: importRoster,
+          secondaryAction: add,
         }}
       />
       {adding && <WorkerDialog onClose={() => setAdding(false)} />}

@@ -83,7 +83,7 @@ function perHours(
   return {
     value: rate === null ? null : figure(rate),
     request: ENTER_HOURS,
-    detail: rate === null ? why : dotted(counting, awaitedMonth && `Sin ${formatMonth(awaitedMonth)}, aún sin horas`),
+    detail: rate === null ? why : dotted(counting, awaitedMonth && `No incluye ${formatMonth(awaitedMonth)}`),
     working: `${numerator} × 1.000.000 ÷ ${rate === null ? '?' : figure(hours)}`,
   };
 }
