@@ -35,7 +35,7 @@ test('check 6: a medical alert reaches a second browser on another server proces
     await button(other, 'Ver la alerta').click();
     await expect(text(other, 'Ana Muñoz creó la alerta')).toBeVisible();
     await button(other, 'Confirmar recepción').click();
-    await expect(text(page, 'Recibida por 1 de 1')).toBeVisible();
+    await expect(text(page, 'Entregada a 1 de 1')).toBeVisible();
     await expect(text(page, 'Bruno Peña confirmó que recibió la alerta')).toBeVisible();
     await inspect(page, 'alert');
     await inspect(other, 'alert');
@@ -75,6 +75,7 @@ test('with no signal, a serious accident is reported, investigated and signed, a
     ['Agregar causa', 'Faltaba la baranda'],
   ] as const) {
     await button(page, opener).click();
+    await expect(page.getByRole('textbox', { name: 'Hecho' })).toBeEmpty();
     await page.getByRole('textbox', { name: 'Hecho' }).fill(fact);
     await button(page, 'Guardar').click();
   }
@@ -96,6 +97,8 @@ test('with no signal, a serious accident is reported, investigated and signed, a
   await context.setOffline(false);
   expect((await firstWrite).url()).toMatch(/\/api\/alerts$/);
   await waitUntilSent(page);
+  const [injury, cause] = (await admin.get(path)).nodes;
+  expect(cause.parentId).toBe(injury.id);
   expect(await pdfText(await sealedPdf(admin, path))).toMatch(
     /Reponer las barandas 2.*Faltaba la baranda.*Firmada aparte/,
   );

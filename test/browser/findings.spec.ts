@@ -16,6 +16,7 @@ import {
   openModule,
   pressAction,
   text,
+  waitUntilSent,
 } from './steps/app';
 import { answer, signAndClose } from './steps/audits';
 import { inspect } from './steps/inspect';
@@ -132,4 +133,25 @@ test('a built-in checklist is copied into one that can be edited @desktop', asyn
     ['archived=true', 'q=5S'].map(async (query) => (await admin.get(`/checklist-templates?${query}`)).items),
   );
   expect(copy).toMatchObject({ type: 'custom', items: original.items });
+});
+
+test('a hazard seen in passing is recorded offline as a finding, with its photo', async ({
+  page,
+  context,
+  admin,
+  company,
+}) => {
+  await openAs(page, admin, company, '/findings');
+  await context.setOffline(true);
+  await button(page, 'Nuevo hallazgo').click();
+  await fill(page, { 'Qué hay que corregir': 'Cable suelto en el pasillo' });
+  await addPhotos(page, [await makePhoto(1, { width: 320, height: 240 })]);
+  await expect(text(page, '1 de 10')).toBeVisible();
+  await button(page, 'Guardar').click();
+  await expect(text(page, /^Por enviar$/)).toBeVisible();
+  await context.setOffline(false);
+  await waitUntilSent(page);
+  expect((await admin.get(`/findings?companyId=${company.id}`)).items).toMatchObject([
+    { description: 'Cable suelto en el pasillo', siteId: company.site.id, photoKeys: [expect.any(String)] },
+  ]);
 });

@@ -181,7 +181,6 @@ test('signing out with unsent work warns and keeps it, and the next user sees no
   await context.setOffline(false);
 
   await signIn(colleague);
-  await page.getByRole('link', { name: company.name }).click();
   await page.getByRole('tab', { name: 'Auditorías' }).click();
   await expect(text(page, 'Aún no hay auditorías')).toBeVisible();
   expect(await queuedWrites(page)).toBe(1);

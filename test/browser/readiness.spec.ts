@@ -6,7 +6,19 @@ import { SIGNER_RUT } from '../support/records';
 import { mailedLink, submitLink } from '../support/signing';
 import { createDocument, createWorker } from '../support/workforce';
 import { expect, test } from './fixtures';
-import { button, chooseFromMenu, dialog, drawSignature, fill, openAs, openModule, pickFiles, text } from './steps/app';
+import {
+  button,
+  chooseFromMenu,
+  dialog,
+  drawSignature,
+  fill,
+  openAs,
+  openModule,
+  pickFiles,
+  pressAction,
+  text,
+  waitUntilSent,
+} from './steps/app';
 import { inspect } from './steps/inspect';
 import { signWithRut } from './steps/signing';
 
@@ -116,4 +128,47 @@ test('a programme is drafted from the matrix, edited and sent for approval @phon
   await expect(text(page, 'Avance por mes')).toBeVisible();
   await text(page, 'Instalar una barrera').click();
   await expect(button(page, 'Cerrar hallazgo')).toBeVisible();
+});
+
+async function signTurn(page: Page, title: string) {
+  await expect(text(page, title)).toBeVisible();
+  await drawSignature(page);
+  await button(page, 'Firmar').click();
+}
+
+test('an interrupted first day resumes with the same records', async ({ page, admin, company }) => {
+  await publishFor(admin, company, 'Soldador');
+  const worker = await createWorker(admin, company, { position: 'Soldador' });
+  await openAs(page, admin, company, `/workers/${worker.id}`);
+  await button(page, 'Primer día').click();
+  await button(page, 'Empezar a firmar').click();
+  await signTurn(page, 'Firma 1 de 2');
+  await expect(text(page, 'Firma 2 de 2')).toBeVisible();
+  await button(page, 'Cancelar').click();
+  await button(page, 'Firmar 1 pendiente').click();
+  await signTurn(page, 'Firma 1 de 1');
+  await expect(text(page, /PDF (IRL|CAP)-/)).toHaveText([/IRL-0001/, /CAP-0001/]);
+});
+
+test('several new workers share one induction, which closes with the last signature', async ({
+  page,
+  admin,
+  company,
+}) => {
+  await publishFor(admin, company, 'Soldador');
+  for (const name of ['Berta Lagos', 'Carlos Paillal'])
+    await createWorker(admin, company, { name, position: 'Soldador' });
+  await openAs(page, admin, company, '/workers');
+  await pressAction(page, 'Primer día');
+  await button(page, 'Quiénes ingresan').click();
+  await page.getByRole('checkbox', { name: 'Todas (2)' }).click();
+  await button(page, 'Listo: 2 personas').click();
+  await button(page, 'Empezar a firmar').click();
+  for (const title of ['1 de 4: Berta', '2 de 4: Berta', '3 de 4: Carlos', '4 de 4: Carlos'])
+    await signTurn(page, title);
+  await expect(text(page, '4 firmas guardadas.')).toBeVisible();
+  await waitUntilSent(page);
+  expect((await admin.get(`/training-sessions?companyId=${company.id}`)).items).toMatchObject([
+    { state: 'signed', absentIds: [] },
+  ]);
 });

@@ -42,7 +42,6 @@ test('an HR user is invited by e-mail, accepts once, and can read an audit but n
   await fill(page, { 'Nombre completo': 'Rosa Vidal', Contraseña: PASSWORD });
   await inspect(page, 'invite');
   await button(page, 'Aceptar la invitación').click();
-  await page.getByRole('link', { name: company.name }).click();
   await openModule(page, 'Auditorías');
   await page.getByRole('link', { name: audit.title }).click();
   await expect(item(page, 1)).toBeVisible();
@@ -117,7 +116,7 @@ test('documents are uploaded together into a folder, read in the app, and keep t
   await pickFiles(button(page, 'Subir archivos'), [{ name, mimeType: 'application/pdf', buffer: pdf }, photo]);
   await expect(text(page, '2 archivos subidos.')).toBeVisible();
   await inspect(page, 'documents');
-  await page.getByRole('link', { name }).click();
+  await page.getByRole('link', { name: name.replace('.pdf', '') }).click();
   await pickFiles(button(page, 'Subir nueva versión'), [photo]);
   await expect(text(page, '1 archivo subido.')).toBeVisible();
   await chooseFromMenu(page, 'Editar o mover');

@@ -1,7 +1,6 @@
 import type { Alert, AlertInput, AlertState, CommentInput } from '@treile/domain';
 import { randomUUID } from 'expo-crypto';
 import { enqueue, type WriteTarget } from '@/services/queue/enqueue';
-import { useQueue } from '@/stores/queue';
 import { useCompanyId } from './companies';
 import { useList, type Filters, type ListRules, type LoadedList } from './lists';
 
@@ -22,10 +21,6 @@ export function useAlerts(filters: Filters): LoadedList<Alert> {
 /** The in-app badge: alerts that nobody has acknowledged. */
 export function useUnattendedAlerts(): number {
   return useAlerts({ state: 'open' }).items.length;
-}
-
-export function useIsUntold(id: string): boolean {
-  return useQueue(({ writes }) => writes.some(({ kind, recordId }) => kind === 'alert.raise' && recordId === id));
 }
 
 export async function raiseAlert(input: AlertInput): Promise<string> {

@@ -1,13 +1,17 @@
 import {
   abridge,
+  addDays,
   daysBetween,
   findingState,
   severityLabels,
+  USUAL_DAYS_TO_FIX,
+  type Assignment,
   type CloseFindingInput,
   type CommentInput,
   type Finding,
   type FindingEdit,
   type FindingInput,
+  type ObservationInput,
 } from '@treile/domain';
 import { randomUUID } from 'expo-crypto';
 import { today } from '@/services/clock';
@@ -16,6 +20,7 @@ import { enqueue, type WriteTarget } from '@/services/queue/enqueue';
 import { sendFirst } from '@/services/queue/sender';
 import { saveOnline } from '@/services/saveOnline';
 import { useRecords } from '@/stores/records';
+import { useUser } from './account';
 import { useCompanyId } from './companies';
 import { useList, type Filters, type ListRules, type LoadedList } from './lists';
 import { goBack } from './navigation';
@@ -57,6 +62,12 @@ export function raiseFinding(input: FindingInput): Promise<void> {
   return enqueue('finding.raise', target(finding), finding);
 }
 
+export async function recordObservation(input: ObservationInput): Promise<string> {
+  const id = randomUUID();
+  await enqueue('finding.observe', { recordId: id, label: abridge(input.description, 120) }, { ...input, id });
+  return id;
+}
+
 export async function withdrawAction({ id, sourceId }: Finding): Promise<void> {
   const message = 'Sale de la investigación y de los hallazgos. Queda registrado.';
   if (!(await confirm({ title: '¿Retirar esta medida?', message, accept: 'Sí, retirar', destructive: true }))) return;
@@ -79,4 +90,8 @@ export function closeFinding(finding: Finding, evidence: CloseFindingInput): Pro
 
 export function reopenFinding({ id }: Finding): Promise<Finding> {
   return saveOnline('findings', 'post', `/findings/${id}/reopen`);
+}
+
+export function useDefaultAssignment(): Assignment {
+  return { severity: 'medium', ownerId: useUser().id, dueDate: addDays(today(), USUAL_DAYS_TO_FIX) };
 }

@@ -39,9 +39,11 @@ interface FormOptions<Schema extends AnyObjectSchema, Values> {
 export function useForm<Schema extends AnyObjectSchema, Values extends AnyObject>({
   schema,
   initial,
-  draft,
+  draft: draftName,
   save,
 }: FormOptions<Schema, Values>): Form<Values> {
+  // Fixed at mount: saving can change the props that the name comes from, and the values would then leak into another draft.
+  const [draft] = useState(draftName);
   const saving = useRef(false);
   const forgetDraft = (): void => void (draft && drafts.remove(draft));
   const formik = useFormik<Values>({

@@ -1,4 +1,5 @@
 import {
+  abridge,
   contentOf,
   dotted,
   factsToSign,
@@ -12,6 +13,7 @@ import {
 import { enqueue, type WriteTarget } from '@/services/queue/enqueue';
 import { saveOnline } from '@/services/saveOnline';
 import { sendFirst } from '@/services/queue/sender';
+import { toast } from '@/services/toast';
 import { collectionOf } from '@/services/writes/signables';
 import { partiesIn, useCompanyId } from './companies';
 import { useList, type Filters, type ListRules, type LoadedList } from './lists';
@@ -71,4 +73,16 @@ export async function stepOnline(
 ): Promise<SignableRecord> {
   await sendFirst(record.id);
   return saveOnline(collectionOf(kind), 'post', `/${collectionOf(kind)}/${record.id}/${step}`);
+}
+
+/** Sends each missing signer a link, and names those who have no address. */
+export async function sendSigningLinks(signing: Signing): Promise<void> {
+  const { signers } = await stepOnline(signing, 'send');
+  const unreachedNames = signers
+    .filter(({ signedAt, channel }) => !signedAt && !channel)
+    .map(({ signerName }) => signerName);
+  if (unreachedNames.length === 0) return toast.success('Los enlaces van en camino.');
+  toast.info(
+    `Sin correo: ${abridge(unreachedNames.join(', '), 120)}. Tome su firma en este equipo o con un código QR.`,
+  );
 }

@@ -1,7 +1,7 @@
 import { counted } from '@treile/domain';
 import type { Tone } from '@/constants/Colors';
 import type { IconName } from '@/constants/Icons';
-import { countChanges } from '@/services/writes';
+import { countChanges, kindOf } from '@/services/writes';
 import { useConnection } from '@/stores/connection';
 import { useQueue, type QueuedWrite } from '@/stores/queue';
 
@@ -50,6 +50,11 @@ export function useSyncStatus(): SyncStatus {
 
 export function useHasUnsentWork(recordId: string): boolean {
   return useQueue((state) => state.writes.some((write) => write.recordId === recordId));
+}
+
+/** True until the server has received the write that creates the record. */
+export function useIsLocalOnly(recordId: string): boolean {
+  return useQueue((state) => state.writes.some((write) => write.recordId === recordId && kindOf(write).creates));
 }
 
 export function useRefusedWrite(recordId: string): QueuedWrite | undefined {

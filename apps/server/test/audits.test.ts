@@ -36,7 +36,13 @@ test('a failing answer raises a finding, which follows the note and the site', a
   await answerAudit(admin, audit, [failing(audit, 'item-3', { severity: 'high' })]);
   const requirement = 'El extintor 3 está vigente.';
   expect(await findingsIn(admin, audit)).toMatchObject([
-    { state: 'open', severity: 'high', ownerId: admin.user.id, sourceId: audit.id, description: requirement },
+    {
+      state: 'open',
+      severity: 'high',
+      ownerId: admin.user.id,
+      sourceId: audit.id,
+      description: `No cumple: ${requirement}`,
+    },
   ]);
 
   const site = await admin.post('/sites', { companyId: audit.companyId, name: 'Bodega', region: 'Maule' });

@@ -24,6 +24,8 @@ export interface CommitteeMember extends Seat {
   workerId: string | null;
   userId: string | null;
   name: string;
+  /** False once the worker or user has been deactivated. */
+  active: boolean;
 }
 
 export interface Meeting {
@@ -57,6 +59,22 @@ export interface Committee {
 
 /** DS 44 gives a committee two years. */
 export const committeeEnd = (constitutedOn: Day): Day => addMonths(constitutedOn, 24);
+
+const SEATS_PER_GROUP = 3;
+
+/** The seats that `members` leave vacant, titulars first. Each side has three titulars and three alternates. */
+export function listVacantSeats(members: Seat[]): Seat[] {
+  const groups: Seat[] = [
+    { kind: 'titular', side: 'worker', office: null },
+    { kind: 'titular', side: 'employer', office: null },
+    { kind: 'alternate', side: 'worker', office: null },
+    { kind: 'alternate', side: 'employer', office: null },
+  ];
+  return groups.flatMap((group) => {
+    const memberCount = members.filter(({ kind, side }) => kind === group.kind && side === group.side).length;
+    return Array.from({ length: Math.max(0, SEATS_PER_GROUP - memberCount) }, () => group);
+  });
+}
 
 export function describeSeat({ side, kind, office }: Seat): string {
   return dotted(
@@ -108,7 +126,11 @@ export const committeeWording: TimelineWording = {
     registeredOn: { label: 'Registro', show: formatDay },
   },
   actions: {
-    seated: ({ name, seat }) => ({ sentence: `registró a ${String(name)}`, details: [describeSeat(seat as Seat)] }),
+    seated: ({ name, seat }) => ({
+      sentence: `asignó un puesto a ${String(name)}`,
+      details: [describeSeat(seat as Seat)],
+    }),
+    seat_linked: ({ name }) => ({ sentence: `vinculó el puesto de ${String(name)} con su usuario` }),
     unseated: ({ name }) => ({ sentence: `quitó a ${String(name)} del comité` }),
   },
 };
@@ -121,4 +143,5 @@ export const meetingWording: TimelineWording = {
     agenda: 'Tabla',
     state: labelledField('Estado', meetingStateLabels),
   },
+  actions: { attendance_taken: () => ({ sentence: 'anotó la asistencia' }) },
 };

@@ -2,6 +2,8 @@ import { object, type InferType } from 'yup';
 import { listQuerySchema } from './api';
 import { formatDay, type Day, type Instant } from './dates';
 import { editOf, field } from './fields';
+import { limits } from './limits';
+import { fold } from './text';
 import { labelledField, namedField, type TimelineWording } from './timeline/entry';
 
 export const documentKindLabels = {
@@ -51,6 +53,17 @@ const folder = field.text(500).transform((path: unknown) =>
 
 export function isInFolder(path: string, ancestor: string): boolean {
   return ancestor === '' || `${path}/`.startsWith(`${ancestor}/`);
+}
+
+/** The title and, where the name starts with a kind's label, the kind that an uploaded file gets. */
+export function describeUpload(fileName: string): { title: string; kind?: DocumentKind } {
+  const title = fileName
+    .normalize()
+    .replace(/(.)\.[a-z][a-z\d]{1,4}$/i, '$1')
+    .slice(0, limits.nameLength);
+  const words = fold(title).replace(/[\s_-]+/g, ' ');
+  const kinds = Object.keys(documentKindLabels) as DocumentKind[];
+  return { title, kind: kinds.find((kind) => words.startsWith(fold(documentKindLabels[kind]))) };
 }
 
 export const documentFormSchema = object({

@@ -19,7 +19,7 @@ export type FindingState = keyof typeof findingStateLabels;
 /** How far the work has come. Overdue is never stored: it follows from the date. */
 export type FindingProgress = Exclude<FindingState, 'overdue'>;
 
-export type FindingSource = 'audit' | 'minutes' | 'alert' | 'investigation' | 'programme';
+export type FindingSource = 'audit' | 'minutes' | 'alert' | 'investigation' | 'programme' | 'observation';
 
 export const findingGroupLabels = { corrective: 'Medidas correctivas', programme: 'Medidas del programa' } as const;
 
@@ -88,6 +88,21 @@ export function findingFrom(
     requirement: cause && `Causa: ${cause}`,
     photoKeys: kind === 'preventive' ? photoKeys : [],
   };
+}
+
+/** A hazard seen in passing, outside any audit or alert. Its source is the company. */
+export const observationFormSchema = findingFormSchema.omit(['causeNodeId']).shape({
+  siteId: field.id().nullable().default(null),
+  photoKeys: field.photoKeys().default([]),
+});
+export const observationCreateSchema = observationFormSchema.shape({
+  id: field.id(),
+  companyId: field.id().required(),
+});
+export type ObservationInput = InferType<typeof observationCreateSchema>;
+
+export function buildObservedFinding(id: string, input: ObservationInput): RaisedFinding {
+  return { ...input, id, origin: id, sourceType: 'observation', sourceId: input.companyId, requirement: '' };
 }
 
 export const findingEditSchema = editOf(assignmentSchema).shape({

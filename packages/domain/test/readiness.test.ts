@@ -21,6 +21,7 @@ const exemplary = (): any => ({
     {
       id: 'm',
       versionId: 'v',
+      publishedAt: '2026-01-08T15:00:00.000Z',
       publishedOn: '2026-01-08',
       reviewOn: today,
       rows: [

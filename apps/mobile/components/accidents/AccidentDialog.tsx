@@ -10,7 +10,7 @@ import {
   type AccidentKind,
 } from '@treile/domain';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { SiteField } from '@/components/companies/SiteField';
 import { PhotoField } from '@/components/files/PhotoField';
 import { ChecksField } from '@/components/ui/ChecksField';
@@ -45,7 +45,8 @@ const schema = accidentFormSchema.shape({
 
 export function AccidentDialog({ accident, from = accident, onClose }: AccidentDialogProps): ReactElement {
   const companyId = useCompanyId();
-  const usualSiteId = useUsualSiteId();
+  const roster = useRoster();
+  const [usualSiteId] = useState(useUsualSiteId());
   const { kind = 'work', occurredAt = now(), photoKeys = [], criteria = [], fatal = false, alertId } = from ?? {};
   const form = useForm({
     schema,
@@ -65,6 +66,11 @@ export function AccidentDialog({ accident, from = accident, onClose }: AccidentD
     },
   });
   const { values } = form;
+  const changeWorker = (workerId: string): void => {
+    const hasDefaultSite = !from && values.siteId === usualSiteId;
+    const workerSiteId = roster.find(({ id }) => id === workerId)?.siteId;
+    form.set({ workerId, siteId: hasDefaultSite && workerSiteId ? workerSiteId : values.siteId });
+  };
   const changeKind = (chosen: AccidentKind): void =>
     form.set({
       kind: chosen,
@@ -76,8 +82,9 @@ export function AccidentDialog({ accident, from = accident, onClose }: AccidentD
       <SelectField label="Tipo" options={optionsOf(accidentKindLabels)} {...form.field('kind')} onChange={changeKind} />
       <SearchSelectField
         label="Persona afectada"
-        options={workerOptions(useRoster(), values.kind === 'incident' ? 'Nadie' : 'Sin elegir')}
+        options={workerOptions(roster, values.kind === 'incident' ? 'Nadie' : 'Sin elegir')}
         {...form.field('workerId')}
+        onChange={changeWorker}
       />
       <InstantField label="Fecha" {...form.field('occurredAt')} />
       <SiteField none="Fuera de los centros de trabajo" {...form.field('siteId')} />

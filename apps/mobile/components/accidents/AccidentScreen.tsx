@@ -1,33 +1,21 @@
-import {
-  accidentKindLabels,
-  accidentLabel,
-  can,
-  counted,
-  dotted,
-  mustStopAndNotify,
-  OIRL_TITLE,
-  type Accident,
-} from '@treile/domain';
+import { accidentKindLabels, can, mustStopAndNotify, OIRL_TITLE, type Accident } from '@treile/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { WaitingScreen } from '@/components/shell/WaitingScreen';
 import { ProofCard } from '@/components/signing/ProofCard';
-import { SignatureDialog } from '@/components/signing/SignatureDialog';
 import { RefusalNotice } from '@/components/sync/RefusalNotice';
 import { TimelineCard } from '@/components/timeline/TimelineCard';
 import type { Action } from '@/components/ui/Button';
 import { LinkCard } from '@/components/ui/LinkCard';
-import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
 import { archiveAction } from '@/components/ui/archiveAction';
-import { accidentTarget, reportContent, useAccident } from '@/hooks/accidents';
+import { accidentTarget, useAccident } from '@/hooks/accidents';
 import { useUser } from '@/hooks/account';
 import { goBack } from '@/hooks/navigation';
 import { openAlert } from '@/hooks/push';
 import { useRead } from '@/hooks/records';
-import { signAsUser } from '@/hooks/signing';
 import { confirm } from '@/services/confirm';
 import { enqueue } from '@/services/queue/enqueue';
 import { sendFirst } from '@/services/queue/sender';
@@ -37,6 +25,7 @@ import { AccidentDialog } from './AccidentDialog';
 import { ClaimClock } from './ClaimClock';
 import { FollowUpDialog } from './FollowUpDialog';
 import { Investigation } from './Investigation';
+import { SignReportDialog } from './SignReportDialog';
 import { UrgentSteps } from './UrgentSteps';
 
 async function startVersion({ id }: Accident): Promise<void> {
@@ -115,32 +104,7 @@ export function AccidentScreen(): ReactElement {
       </Page>
       {dialog === 'edit' && <AccidentDialog accident={accident} onClose={close} />}
       {dialog === 'followUp' && <FollowUpDialog accident={accident} onClose={close} />}
-      {dialog === 'sign' && (
-        <SignatureDialog
-          title="Firmar el informe OIRL"
-          signer={user}
-          onSign={(signature) =>
-            signAsUser('accident.sign', accidentTarget(accident), user, signature, reportContent(accident))
-          }
-          onClose={close}
-        >
-          <Notice
-            icon="lock"
-            text={[
-              dotted(accidentLabel(accident), accident.workerName),
-              dotted(
-                counted(nodes.length, 'hecho'),
-                counted(statements.length, 'declaración', 'declaraciones'),
-                counted(actions.length, 'medida'),
-              ),
-              'Una vez firmado, el informe no se puede modificar.',
-            ].join('\n')}
-          />
-          {statements.some(({ signed }) => !signed) && (
-            <Notice tone="warning" text="Hay declaraciones sin firmar. El informe lo dirá." />
-          )}
-        </SignatureDialog>
-      )}
+      {dialog === 'sign' && <SignReportDialog accident={accident} onClose={close} />}
     </Screen>
   );
 }

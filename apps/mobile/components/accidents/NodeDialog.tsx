@@ -38,6 +38,7 @@ export function NodeDialog({ accident, node, effect, onSaved, onClose }: NodeDia
       const id = node?.id ?? randomUUID();
       await enqueue(node ? 'cause.edit' : 'cause.add', accidentTarget(accident), {
         ...input,
+        ...(effect && { parentId: effect.id }),
         id,
         accidentId: accident.id,
       });

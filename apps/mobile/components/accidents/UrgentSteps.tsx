@@ -1,4 +1,4 @@
-import { formatInstant, urgentStepLabels, type Accident, type UrgentStep } from '@treile/domain';
+import { formatInstant, hasPendingUrgentSteps, urgentStepLabels, type Accident, type UrgentStep } from '@treile/domain';
 import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -21,7 +21,7 @@ export function UrgentSteps({ accident }: UrgentStepsProps): ReactElement {
   const { danger } = useColors().tones;
   const [correcting, setCorrecting] = useState<UrgentStep>();
   const steps = optionsOf(urgentStepLabels).map((step) => ({ ...step, doneAt: accident.steps[step.value] }));
-  const urgent = steps.some(({ value, doneAt }) => value !== 'resumed' && !doneAt);
+  const urgent = hasPendingUrgentSteps(accident);
   const press = (step: UrgentStep): void => {
     if (accident.steps[step]) setCorrecting(step);
     else editAccident(accident, { steps: { [step]: now() } }).catch(toast.failure);

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { alertStateTones } from '@/constants/Tones';
-import { useIsUntold } from '@/hooks/alerts';
+import { useIsLocalOnly } from '@/hooks/sync';
 
 interface AlertBadgesProps {
   alert: Alert;
 }
 
 export function AlertBadges({ alert: { id, kind, state } }: AlertBadgesProps): ReactElement {
-  const untold = useIsUntold(id);
+  const untold = useIsLocalOnly(id);
   return (
     <Row wrap>
       <Badge label={alertKindLabels[kind]} icon={kind === 'medical' ? 'medical' : 'alert'} />

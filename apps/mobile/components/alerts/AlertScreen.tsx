@@ -17,9 +17,10 @@ import { LinkCard } from '@/components/ui/LinkCard';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useUser } from '@/hooks/account';
-import { advanceAlert, commentOnAlert, useIsUntold } from '@/hooks/alerts';
+import { advanceAlert, commentOnAlert } from '@/hooks/alerts';
 import { useNames } from '@/hooks/companies';
 import { useRecord } from '@/hooks/records';
+import { useIsLocalOnly } from '@/hooks/sync';
 import { AlertBadges } from './AlertBadges';
 import { Recipients } from './Recipients';
 
@@ -34,25 +35,30 @@ export function AlertScreen(): ReactElement {
   const { record: alert, ...loading } = useRecord('alerts', id);
   const user = useUser();
   const nameOf = useNames();
-  const untold = useIsUntold(id);
+  const untold = useIsLocalOnly(id);
   const [dialog, setDialog] = useState<'finding' | 'accident'>();
   if (!alert) return <WaitingScreen title="Alerta" parent="/alerts" {...loading} />;
 
   const { kind, state, siteId, findingId, accidentId } = alert;
-  const next = nextSteps[state];
+  // An author does not acknowledge their own alert.
+  const next = nextSteps[state === 'open' && alert.createdBy === user.id ? 'acknowledged' : state];
   const oversees = can(user.role, 'alerts.oversee');
   // Nothing of a medical alert is copied into records that more people read.
   const lent =
     kind === 'medical'
       ? { description: '', photoKeys: [] }
       : { description: [alert.title, alert.body].join('\n').trim(), photoKeys: alert.photoKeys };
+  const createFinding = oversees && !findingId && { label: 'Crear hallazgo', onPress: () => setDialog('finding') };
+  const reportAccident = oversees &&
+    !accidentId && { label: 'Reportar accidente', onPress: () => setDialog('accident') };
   const close = (): void => setDialog(undefined);
   return (
     <Screen
       title={`Alerta ${alertKindLabels[kind].toLowerCase()}`}
       subtitle={siteId ? nameOf(siteId) : undefined}
       parent="/alerts"
-      primary={!untold && next && { label: next.label, icon: 'check', onPress: () => advanceAlert(alert, next.state) }}
+      primary={!untold && next && { label: next.label, onPress: () => advanceAlert(alert, next.state) }}
+      actions={[kind === 'medical' ? reportAccident : createFinding]}
       menu={[
         next &&
           next.state !== 'resolved' && {
@@ -60,9 +66,9 @@ export function AlertScreen(): ReactElement {
             icon: 'check',
             onPress: () => advanceAlert(alert, 'resolved'),
           },
-        oversees && !findingId && { label: 'Crear hallazgo', icon: 'finding', onPress: () => setDialog('finding') },
-        oversees &&
-          !accidentId && { label: 'Reportar accidente', icon: 'accident', onPress: () => setDialog('accident') },
+        kind === 'medical'
+          ? createFinding && { ...createFinding, icon: 'finding' }
+          : reportAccident && { ...reportAccident, icon: 'accident' },
       ]}
     >
       <Page aside={<TimelineCard entityId={id} />}>

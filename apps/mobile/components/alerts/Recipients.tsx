@@ -15,9 +15,9 @@ interface RecipientsProps {
 }
 
 function standing({ receivedAt, mailedAt, muted }: AlertRecipient): { label: string; tone: Tone } {
-  if (receivedAt) return { label: `Recibida, ${chileTime(receivedAt)}`, tone: 'success' };
+  if (receivedAt) return { label: `Entregada, ${chileTime(receivedAt)}`, tone: 'success' };
   if (muted) return { label: 'Avisos desactivados', tone: 'neutral' };
-  return { label: mailedAt ? 'Enviada por correo' : 'Aún no la recibe', tone: 'warning' };
+  return { label: mailedAt ? 'Enviada por correo' : 'Aún sin entregar', tone: 'warning' };
 }
 
 /** Those who have not received it come first. */
@@ -32,7 +32,7 @@ export function Recipients({ recipients }: RecipientsProps): ReactElement {
     );
   const reached = recipients.filter(({ receivedAt }) => receivedAt);
   return (
-    <Section title={`Recibida por ${reached.length} de ${recipients.length}`}>
+    <Section title={`Entregada a ${reached.length} de ${recipients.length}`}>
       <Card roomy>
         <ExpandableList
           items={[...recipients.filter(({ receivedAt }) => !receivedAt), ...reached]}

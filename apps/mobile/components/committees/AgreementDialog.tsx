@@ -1,13 +1,12 @@
-import { agreementSchema, type Agreement } from '@treile/domain';
+import { addDays, agreementSchema, USUAL_DAYS_TO_FIX, type Agreement } from '@treile/domain';
 import type { ReactElement } from 'react';
+import { OwnerField } from '@/components/findings/OwnerField';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { FormDialog } from '@/components/ui/FormDialog';
-import { namedOptions } from '@/components/ui/options';
-import { SearchSelectField } from '@/components/ui/SearchSelectField';
 import { TextField } from '@/components/ui/TextField';
-import { useActivePeople } from '@/hooks/companies';
 import { textValues, useForm } from '@/hooks/form';
+import { today } from '@/services/clock';
 
 interface AgreementDialogProps {
   agreement: Agreement;
@@ -16,24 +15,28 @@ interface AgreementDialogProps {
   onClose: () => void;
 }
 
+const schema = agreementSchema.test('due-date-with-owner', ({ ownerId, dueDate }, context) => {
+  return !ownerId || Boolean(dueDate) || context.createError({ path: 'dueDate', message: 'Indique el plazo.' });
+});
+
 export function AgreementDialog({ agreement, onChange, onClose }: AgreementDialogProps): ReactElement {
   const finish = async (result: Agreement | null): Promise<void> => {
     onChange(result);
     onClose();
   };
   const form = useForm({
-    schema: agreementSchema,
+    schema,
     initial: textValues(agreement, ['id', 'text', 'ownerId', 'dueDate']),
     save: finish,
   });
+  const changeOwner = (ownerId: string): void => {
+    const defaultDueDate = ownerId ? addDays(today(), USUAL_DAYS_TO_FIX) : '';
+    form.set({ ownerId, dueDate: form.values.dueDate || defaultDueDate });
+  };
   return (
     <FormDialog title="Acuerdo" form={form} submitLabel="Listo" onClose={onClose}>
       <TextField label="Qué se acordó" multiline {...form.field('text')} />
-      <SearchSelectField
-        label="Responsable"
-        options={[{ value: '', label: 'Sin responsable' }, ...namedOptions(useActivePeople())]}
-        {...form.field('ownerId')}
-      />
+      <OwnerField none="Sin responsable" {...form.field('ownerId')} onChange={changeOwner} />
       <DateField
         label="Plazo"
         optional

@@ -1,10 +1,12 @@
 import {
+  counted,
   daysBetween,
   describeDeadline,
   describeSeat,
   dotted,
   formatDay,
   formatInstant,
+  listVacantSeats,
   meetingStateLabels,
   NOTICE_DAYS,
   signingStateLabels,
@@ -44,6 +46,7 @@ export function CommitteeScreen(): ReactElement {
   const [dialog, setDialog] = useState<'edit' | 'meeting' | { member?: CommitteeMember }>();
   if (!committee) return <WaitingScreen title="Comité" parent="/committees" {...loading} />;
   const { name, siteId, constitutedOn, validUntil, electedOn, registeredOn, members, meetings } = committee;
+  const vacantSeatCount = listVacantSeats(members).length;
   const close = (): void => setDialog(undefined);
   return (
     <Screen
@@ -101,9 +104,9 @@ export function CommitteeScreen(): ReactElement {
           title="Integrantes"
           action={maySeat && { label: 'Agregar integrante', icon: 'add', onPress: () => setDialog({}) }}
         >
-          {members.length === 0 && (
+          {vacantSeatCount > 0 && (
             <AppText muted>
-              Tres titulares por la empresa y tres por los trabajadores, cada uno con su suplente.
+              {`${counted(vacantSeatCount, 'puesto')} sin cubrir. Son tres titulares por la empresa y tres por los trabajadores, cada uno con su suplente.`}
             </AppText>
           )}
           {members.map((member) => (
@@ -112,13 +115,15 @@ export function CommitteeScreen(): ReactElement {
               title={member.name}
               detail={describeSeat(member)}
               onPress={maySeat ? () => setDialog({ member }) : undefined}
-            />
+            >
+              {member.active === false && <Badge label="Por reemplazar" tone="warning" />}
+            </LinkCard>
           ))}
         </Section>
       </Page>
       {dialog === 'edit' && <CommitteeDialog committee={committee} onClose={close} />}
       {dialog === 'meeting' && <MeetingDialog committee={committee} onClose={close} />}
-      {typeof dialog === 'object' && <MemberDialog committeeId={id} member={dialog.member} onClose={close} />}
+      {typeof dialog === 'object' && <MemberDialog committee={committee} member={dialog.member} onClose={close} />}
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { useCommittees } from '@/hooks/committees';
 import { useNames } from '@/hooks/companies';
 import { isBlank, useUrlFilters } from '@/hooks/lists';
 import { CommitteeDialog } from './CommitteeDialog';
+import { PendingMinutes } from './PendingMinutes';
 
 const validity = ({ validUntil }: Committee): ReactElement => <DeadlineBadge due={validUntil} notice={NOTICE_DAYS} />;
 
@@ -39,6 +40,7 @@ export function CommitteesScreen(): ReactElement {
   ];
   return (
     <Screen title="Comités" primary={!isBlank(committees, filters) && add}>
+      <PendingMinutes />
       <FilterBar filters={[archivedFilter]} />
       <RecordList
         list={committees}

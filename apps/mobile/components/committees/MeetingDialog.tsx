@@ -9,6 +9,7 @@ import {
 } from '@treile/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
 import { ChecksField } from '@/components/ui/ChecksField';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { FormDialog } from '@/components/ui/FormDialog';
@@ -16,7 +17,7 @@ import { InstantField } from '@/components/ui/InstantField';
 import { optionsOf } from '@/components/ui/options';
 import { TextField } from '@/components/ui/TextField';
 import { textValues, useForm } from '@/hooks/form';
-import { today } from '@/services/clock';
+import { now, today } from '@/services/clock';
 import { createOrEdit } from '@/services/saveOnline';
 
 interface MeetingDialogProps {
@@ -25,6 +26,14 @@ interface MeetingDialogProps {
   onClose: () => void;
 }
 
+const schema = meetingFormSchema.test('held-in-past', ({ state, scheduledAt }, context) => {
+  const isHeldInFuture = state === 'held' && scheduledAt > now();
+  return (
+    !isHeldInFuture ||
+    context.createError({ path: 'scheduledAt', message: 'Una reunión realizada no puede tener fecha futura.' })
+  );
+});
+
 export function MeetingDialog({ committee, meeting, onClose }: MeetingDialogProps): ReactElement {
   const blank = {
     scheduledAt: chileInstant(addDays(today(), 7), '10:00'),
@@ -32,7 +41,7 @@ export function MeetingDialog({ committee, meeting, onClose }: MeetingDialogProp
     state: 'scheduled',
   };
   const form = useForm({
-    schema: meetingFormSchema,
+    schema,
     initial: {
       ...textValues(meeting ?? blank, ['scheduledAt', 'place', 'agenda', 'state']),
       attendeeIds: meeting?.attendeeIds ?? [],
@@ -43,6 +52,7 @@ export function MeetingDialog({ committee, meeting, onClose }: MeetingDialogProp
       if (!meeting) router.push(`/meetings/${id}`);
     },
   });
+  const titularIds = committee.members.filter(({ kind }) => kind === 'titular').map(({ id }) => id);
   const members = committee.members.map((member) => ({
     value: member.id,
     label: member.name,
@@ -54,7 +64,15 @@ export function MeetingDialog({ committee, meeting, onClose }: MeetingDialogProp
         <ChoiceField<string> label="Estado" options={optionsOf(meetingStateLabels)} {...form.field('state')} />
       )}
       {form.values.state === 'held' && (
-        <ChecksField label="Asistieron" options={members} {...form.field('attendeeIds')} />
+        <>
+          <Button
+            kind="outlined"
+            icon="check"
+            label="Marcar a los titulares"
+            onPress={() => form.set({ attendeeIds: titularIds })}
+          />
+          <ChecksField label="Asistieron" options={members} {...form.field('attendeeIds')} />
+        </>
       )}
       <InstantField label="Fecha" {...form.field('scheduledAt')} />
       <TextField label="Lugar" {...form.field('place')} />

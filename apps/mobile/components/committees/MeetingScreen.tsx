@@ -15,6 +15,7 @@ import { Section } from '@/components/ui/Section';
 import { meetingTones } from '@/constants/Tones';
 import { useCan } from '@/hooks/account';
 import { useLocalRecord, useRecord } from '@/hooks/records';
+import { now } from '@/services/clock';
 import { MeetingDialog } from './MeetingDialog';
 import { MinutesDialog } from './MinutesDialog';
 
@@ -26,6 +27,9 @@ export function MeetingScreen(): ReactElement {
   const [dialog, setDialog] = useState<'edit' | 'attendance' | 'minutes'>();
   if (!meeting) return <WaitingScreen title="Reunión" parent="/committees" {...loading} />;
   const { scheduledAt, place, agenda, state, attendeeIds, minutes } = meeting;
+  const isLocked = minutes !== null && minutes.state !== 'draft';
+  // The membership may have changed since: sent minutes hold the list of those who were absent.
+  const listedMembers = committee?.members.filter((member) => !isLocked || attendeeIds.includes(member.id));
   const close = (): void => setDialog(undefined);
   const nextSteps = {
     scheduled: { label: 'Pasar lista', onPress: () => setDialog('attendance') },
@@ -37,7 +41,7 @@ export function MeetingScreen(): ReactElement {
       title="Reunión"
       subtitle={committee?.name}
       parent={`/committees/${meeting.committeeId}`}
-      actions={[mayEdit && committee && { label: 'Editar o cancelar', onPress: () => setDialog('edit') }]}
+      actions={[mayEdit && committee && !isLocked && { label: 'Editar o cancelar', onPress: () => setDialog('edit') }]}
       primary={
         minutes
           ? { label: 'Ver el acta', icon: 'file', onPress: () => router.push(`/minutes/${minutes.id}`) }
@@ -54,7 +58,7 @@ export function MeetingScreen(): ReactElement {
         </Card>
         {state === 'held' && attendeeIds.length > 0 && (
           <Section title="Asistencia">
-            {committee?.members.map((member) => (
+            {listedMembers?.map((member) => (
               <LinkCard key={member.id} title={member.name}>
                 {attendeeIds.includes(member.id) ? (
                   <Badge label="Presente" tone="success" />
@@ -73,7 +77,11 @@ export function MeetingScreen(): ReactElement {
         committee && (
           <MeetingDialog
             committee={committee}
-            meeting={dialog === 'edit' ? meeting : { ...meeting, state: 'held' }}
+            meeting={
+              dialog === 'edit'
+                ? meeting
+                : { ...meeting, state: 'held', scheduledAt: scheduledAt > now() ? now() : scheduledAt }
+            }
             onClose={close}
           />
         )

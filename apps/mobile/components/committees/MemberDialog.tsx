@@ -1,4 +1,12 @@
-import { memberFormSchema, officeLabels, seatLabels, sideLabels, type CommitteeMember } from '@treile/domain';
+import {
+  listVacantSeats,
+  memberFormSchema,
+  officeLabels,
+  seatLabels,
+  sideLabels,
+  type Committee,
+  type CommitteeMember,
+} from '@treile/domain';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/ChoiceField';
@@ -12,23 +20,23 @@ import { useRoster } from '@/hooks/workers';
 import { sendOnline } from '@/services/saveOnline';
 
 interface MemberDialogProps {
-  committeeId: string;
+  committee: Committee;
   member?: CommitteeMember;
   onClose: () => void;
 }
 
-export function MemberDialog({ committeeId, member, onClose }: MemberDialogProps): ReactElement {
+export function MemberDialog({ committee, member, onClose }: MemberDialogProps): ReactElement {
   const path = `/committee-members/${member?.id ?? ''}`;
   const form = useForm({
     schema: memberFormSchema,
-    initial: textValues(member ?? { side: 'worker', kind: 'titular' }, [
+    initial: textValues(member ?? listVacantSeats(committee.members)[0] ?? { side: 'worker', kind: 'alternate' }, [
       'workerId',
       'userId',
       'side',
       'kind',
       'office',
     ]),
-    save: (input) => sendOnline(member ? 'patch' : 'post', path, { ...input, committeeId }).then(onClose),
+    save: (input) => sendOnline(member ? 'patch' : 'post', path, { ...input, committeeId: committee.id }).then(onClose),
   });
   return (
     <FormDialog title={member?.name ?? 'Nuevo integrante'} form={form} onClose={onClose}>

@@ -1,6 +1,6 @@
 import { counted, dotted, matchesSearch, type Company } from '@treile/domain';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { Badge } from '@/components/ui/Badge';
@@ -35,9 +35,15 @@ export function CompaniesScreen(): ReactElement {
     onPress: () => setAdding(true),
   };
   const { items } = companies;
+  const onlyCompanyId = items.length === 1 && !companies.loading ? items[0]?.id : undefined;
+  useEffect(() => {
+    if (!currentId && !adding && onlyCompanyId) enterCompany(onlyCompanyId);
+  }, [currentId, adding, onlyCompanyId]);
   const describe = ({ rut, sites }: Company): string =>
     `${dotted(`RUT ${rut}`, counted(sites.length, 'centro'))}\n${sites.map(({ name }) => name).join(', ')}`.trim();
-  const hint = add ? 'Agregue la primera empresa con la que va a trabajar.' : 'Aún no participa en ninguna empresa.';
+  const hint = add
+    ? 'Agregue la primera empresa con la que va a trabajar.'
+    : 'Aún no participa en ninguna empresa. Pida a quien le invitó que le asigne su puesto en el comité.';
   return (
     <Screen
       title="Empresas"

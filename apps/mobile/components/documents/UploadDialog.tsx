@@ -1,4 +1,4 @@
-import { counted } from '@treile/domain';
+import { counted, describeUpload } from '@treile/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { AppText } from '@/components/ui/AppText';
@@ -36,6 +36,7 @@ export function UploadDialog({ files, target, onClose }: UploadDialogProps): Rea
       const show = (state: number | string): void => setStates((all) => ({ ...all, [index]: state }));
       try {
         await saveOnline('documents', 'post', path, {
+          ...describeUpload(file.name),
           ...target,
           fileKey: await file.upload((share) => show(share * 0.95)),
         });

@@ -2,11 +2,10 @@ import { severityLabels, type Severity } from '@treile/domain';
 import type { ReactElement } from 'react';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { DateField } from '@/components/ui/DateField';
-import { SearchSelectField } from '@/components/ui/SearchSelectField';
-import { namedOptions, optionsOf } from '@/components/ui/options';
+import { optionsOf } from '@/components/ui/options';
 import { severityTones } from '@/constants/Tones';
-import { useActivePeople } from '@/hooks/companies';
 import type { FieldBinding } from '@/hooks/form';
+import { OwnerField } from './OwnerField';
 
 interface AssignmentFieldsProps {
   field: ((name: 'severity') => FieldBinding<Severity>) & ((name: 'ownerId' | 'dueDate') => FieldBinding<string>);
@@ -16,7 +15,7 @@ export function AssignmentFields({ field }: AssignmentFieldsProps): ReactElement
   return (
     <>
       <ChoiceField label="Gravedad" options={optionsOf(severityLabels, severityTones)} {...field('severity')} />
-      <SearchSelectField label="Responsable" options={namedOptions(useActivePeople())} {...field('ownerId')} />
+      <OwnerField {...field('ownerId')} />
       <DateField label="Plazo" {...field('dueDate')} />
     </>
   );

@@ -23,7 +23,7 @@ import { CloseFindingDialog } from './CloseFindingDialog';
 import { FindingStateBadge } from './FindingStateBadge';
 import { SeverityBadge } from './SeverityBadge';
 
-const sources: Record<FindingSource, { label: string; path: string; permission: Permission }> = {
+const sources: Partial<Record<FindingSource, { label: string; path: string; permission: Permission }>> = {
   audit: { label: 'Ver la auditoría', path: '/audits', permission: 'audits.read' },
   alert: { label: 'Ver la alerta', path: '/alerts', permission: 'alerts.oversee' },
   investigation: { label: 'Ver el accidente', path: '/accidents', permission: 'investigations.read' },
@@ -68,11 +68,12 @@ export function FindingScreen(): ReactElement {
             destructive: true,
             onPress: () => withdrawAction(finding),
           },
-        can(user.role, source.permission) && {
-          label: source.label,
-          icon: 'file',
-          onPress: () => router.push(`${source.path}/${finding.sourceId}` as Href),
-        },
+        source &&
+          can(user.role, source.permission) && {
+            label: source.label,
+            icon: 'file',
+            onPress: () => router.push(`${source.path}/${finding.sourceId}` as Href),
+          },
       ]}
     >
       <Page aside={<TimelineCard entityId={id} />}>
@@ -85,7 +86,7 @@ export function FindingScreen(): ReactElement {
           <AppText variant={description.length > 240 ? 'body' : 'heading'} selectable>
             {description}
           </AppText>
-          {requirement !== '' && requirement !== description && <AppText muted>{requirement}</AppText>}
+          {!description.endsWith(requirement) && <AppText muted>{requirement}</AppText>}
           <Divider />
           <Facts
             facts={{

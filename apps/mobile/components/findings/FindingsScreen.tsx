@@ -1,7 +1,6 @@
 import { findingGroupLabels, findingStateLabels, formatDay, severityLabels, type Finding } from '@treile/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { NewAuditDialog } from '@/components/audits/NewAuditDialog';
 import { useSiteFilter } from '@/components/companies/useSiteFilter';
 import { exportAction } from '@/components/files/fileActions';
 import { Screen } from '@/components/shell/Screen';
@@ -16,9 +15,10 @@ import { severityTones } from '@/constants/Tones';
 import { useCan, useUser } from '@/hooks/account';
 import { useActivePeople, useCompanyId, useNames } from '@/hooks/companies';
 import { useFindings } from '@/hooks/findings';
-import { useUrlFilters } from '@/hooks/lists';
+import { isBlank, useUrlFilters } from '@/hooks/lists';
 import { FindingCard } from './FindingCard';
 import { FindingStateBadge } from './FindingStateBadge';
+import { ObservationDialog } from './ObservationDialog';
 
 const stateFilter: Filter = {
   name: 'state',
@@ -47,11 +47,11 @@ export function FindingsScreen(): ReactElement {
   const nameOf = useNames();
   const user = useUser();
   const seesAll = useCan('findings.readAll');
-  const [starting, setStarting] = useState(false);
-  const start = useCan('audits.edit') && {
-    label: 'Nueva auditoría',
+  const [adding, setAdding] = useState(false);
+  const add = useCan('findings.edit') && {
+    label: 'Nuevo hallazgo',
     icon: 'add' as const,
-    onPress: () => setStarting(true),
+    onPress: () => setAdding(true),
   };
   const ownerFilter = {
     name: 'ownerId',
@@ -78,6 +78,7 @@ export function FindingsScreen(): ReactElement {
   return (
     <Screen
       title="Hallazgos"
+      primary={!isBlank(findings, filters) && add}
       actions={[findings.items.length > 0 && exportAction('/findings/export', { ...filters, companyId })]}
     >
       <FilterBar
@@ -94,12 +95,12 @@ export function FindingsScreen(): ReactElement {
         empty={{
           icon: 'finding',
           text: seesAll
-            ? 'Cada «No cumple» de una auditoría aparece aquí como un hallazgo.'
+            ? 'Aquí se sigue cada «No cumple» de una auditoría, y lo que usted vea al pasar.'
             : 'No tiene hallazgos a su cargo.',
-          action: start,
+          action: add,
         }}
       />
-      {starting && <NewAuditDialog onClose={() => setStarting(false)} />}
+      {adding && <ObservationDialog onClose={() => setAdding(false)} />}
     </Screen>
   );
 }

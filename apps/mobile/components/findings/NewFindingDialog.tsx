@@ -1,13 +1,11 @@
-import { addDays, findingFormSchema, USUAL_DAYS_TO_FIX, type FindingInput, type Severity } from '@treile/domain';
+import { findingFormSchema, type FindingInput } from '@treile/domain';
 import type { ReactElement } from 'react';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { SearchSelectField } from '@/components/ui/SearchSelectField';
 import { TextField } from '@/components/ui/TextField';
 import type { Option } from '@/components/ui/options';
-import { useUser } from '@/hooks/account';
-import { raiseFinding } from '@/hooks/findings';
+import { raiseFinding, useDefaultAssignment } from '@/hooks/findings';
 import { useForm } from '@/hooks/form';
-import { today } from '@/services/clock';
 import { AssignmentFields } from './AssignmentFields';
 
 interface NewFindingDialogProps {
@@ -32,9 +30,7 @@ export function NewFindingDialog({
     initial: {
       description: '',
       causeNodeId: '',
-      severity: 'medium' as Severity,
-      ownerId: useUser().id,
-      dueDate: addDays(today(), USUAL_DAYS_TO_FIX),
+      ...useDefaultAssignment(),
       ...initial,
     },
     save: (input) => raiseFinding({ ...input, ...source }).then(onClose),

@@ -10,6 +10,7 @@ interface AttentionCardProps {
 }
 
 const kindIcons: Record<AttentionKind, IconName> = {
+  urgentSteps: 'accident',
   alert: 'alert',
   claim: 'clock',
   finding: 'finding',
@@ -17,8 +18,11 @@ const kindIcons: Record<AttentionKind, IconName> = {
   programme: 'programme',
   evaluation: 'programme',
   committee: 'people',
+  registration: 'people',
+  uninformed: 'notice',
   matrix: 'table',
   document: 'file',
+  declined: 'sign',
   signature: 'sign',
   ppe: 'ppe',
 };
@@ -29,7 +33,7 @@ export function AttentionCard({ line }: AttentionCardProps): ReactElement {
   return (
     <LinkCard
       icon={kindIcons[kind]}
-      tone={late || kind === 'alert' ? 'danger' : 'warning'}
+      tone={late || kind === 'alert' || kind === 'urgentSteps' ? 'danger' : 'warning'}
       title={title}
       detail={dotted(attentionKinds[kind].label, text)}
       onPress={() => openPath(path)}

@@ -3,6 +3,7 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { AccidentDialog } from '@/components/accidents/AccidentDialog';
 import { AlertDialog } from '@/components/alerts/AlertDialog';
 import { NewAuditDialog } from '@/components/audits/NewAuditDialog';
+import { ObservationDialog } from '@/components/findings/ObservationDialog';
 import { DeliveryDialog } from '@/components/ppe/DeliveryDialog';
 import { TrainingDialog } from '@/components/training/TrainingDialog';
 import { Column } from '@/components/ui/Column';
@@ -24,6 +25,7 @@ interface EntryKind {
 
 const entryKinds: EntryKind[] = [
   { title: 'Auditoría o inspección', icon: 'audit', permission: 'audits.edit', Form: NewAuditDialog },
+  { title: 'Hallazgo', icon: 'finding', permission: 'findings.edit', Form: ObservationDialog },
   { title: 'Alerta', icon: 'alert', permission: 'alerts.raise', Form: AlertDialog },
   { title: 'Accidente o incidente', icon: 'accident', permission: 'investigations.edit', Form: AccidentDialog },
   { title: 'Charla o capacitación', icon: 'training', permission: 'workers.edit', Form: TrainingDialog },

@@ -3,6 +3,7 @@ import {
   exposureLabels,
   formatMonth,
   formatNumber,
+  monthOf,
   monthOfHoursSchema,
   monthsIn,
   readPastedHours,
@@ -23,10 +24,11 @@ import { Page } from '@/components/ui/Page';
 import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useDesktop } from '@/hooks/appearance';
-import { useCompanyId } from '@/hooks/companies';
+import { useCompany, useCompanyId } from '@/hooks/companies';
 import { usePeriod } from '@/hooks/dashboard';
 import { useForm } from '@/hooks/form';
 import { goBack } from '@/hooks/navigation';
+import { today } from '@/services/clock';
 import { Failure } from '@/services/errors';
 import { sendOnline } from '@/services/saveOnline';
 import { toast } from '@/services/toast';
@@ -54,6 +56,7 @@ function monthsToSave(typed: Record<string, string>): MonthOfHours[] {
 export function HoursGrid({ saved }: HoursGridProps): ReactElement {
   const companyId = useCompanyId();
   const [period, picker] = usePeriod((offered) => monthsIn(offered).length === 12);
+  const declaredWorkerCount = useCompany()?.workerCount ?? 0;
   const desktop = useDesktop();
   const months = monthsIn(period);
   const [bySex, setBySex] = useState(
@@ -83,6 +86,9 @@ export function HoursGrid({ saved }: HoursGridProps): ReactElement {
     const value = saved.find(({ month }) => month === cell.month)?.[cell.name] ?? null;
     return form.values.typed[keyOf(cell)] ?? (value === null ? '' : formatNumber(value));
   };
+  const lastFilledIndex = months.findLastIndex((month) => saved.some((entry) => entry.month === month));
+  // Closing a month starts at its cell, which is usually below the fold.
+  const nextMonth = lastFilledIndex >= 0 ? months[lastFilledIndex + 1] : undefined;
   const names = EXPOSURE_FIELDS.slice(0, bySex ? undefined : 2);
   return (
     <Screen
@@ -101,7 +107,7 @@ export function HoursGrid({ saved }: HoursGridProps): ReactElement {
         </Row>
         <AppText variant="small" muted>
           {desktop && 'Puede copiar las celdas en Excel y pegarlas en la primera casilla. '}Sin dotación se usa la que
-          declara la empresa.
+          declara la empresa: {formatNumber(declaredWorkerCount)}.
         </AppText>
         <Notice tone="danger" text={form.error} />
         <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
@@ -122,6 +128,7 @@ export function HoursGrid({ saved }: HoursGridProps): ReactElement {
                     key={name}
                     month={month}
                     name={name}
+                    autoFocus={name === 'hours' && month === nextMonth && month < monthOf(today())}
                     value={textIn({ month, name })}
                     onChange={(value) => fill([{ month, name, value }])}
                     onPaste={(text) => paste(text, { month, name })}

@@ -9,7 +9,7 @@ import {
   type ImportResult,
 } from '@treile/domain';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { SiteField } from '@/components/companies/SiteField';
 import { Screen } from '@/components/shell/Screen';
@@ -23,7 +23,7 @@ import { Waiting } from '@/components/ui/Waiting';
 import { READING_WIDTH } from '@/constants/Layout';
 import { useGutter } from '@/hooks/appearance';
 import { useCompanyId, useUsualSiteId } from '@/hooks/companies';
-import { api } from '@/services/api';
+import { api, request } from '@/services/api';
 import { confirm } from '@/services/confirm';
 import { sendOnline } from '@/services/saveOnline';
 import { toast } from '@/services/toast';
@@ -60,6 +60,14 @@ export function ImportReview({
   const [name, setName] = useState<string>();
   const [mapping, setMapping] = useState<ImportMapping>({});
   const [dialog, setDialog] = useState<'mapping' | ImportProblem>();
+  const isImported = useRef(false);
+  // The server deletes the file on import. One that is abandoned is deleted here.
+  useEffect(
+    () => () => {
+      if (!isImported.current) request({ method: 'delete', url: `/files/${fileKey}` }).catch(() => undefined);
+    },
+    [fileKey],
+  );
   const input = { kind, companyId: useCompanyId(), fileKey, mapping };
   const {
     data: preview,
@@ -95,6 +103,7 @@ export function ImportReview({
       ...input,
       mapping: { ...mapping, name, siteId: takesSite ? siteId : null },
     });
+    isImported.current = true;
     toast.success(
       `Importación lista: ${dotted(counted(result.added, 'fila agregada', 'filas agregadas'), result.updated > 0 && counted(result.updated, 'actualizada'))}.`,
     );

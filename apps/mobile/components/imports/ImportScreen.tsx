@@ -1,9 +1,8 @@
 import type { ImportKind } from '@treile/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { Placeholder } from '@/components/ui/Placeholder';
-import { request } from '@/services/api';
 import { pickFiles } from '@/services/uploads';
 import { ImportReview, type UploadedFile } from './ImportReview';
 import { importKinds } from './kinds';
@@ -12,11 +11,6 @@ export function ImportScreen(): ReactElement {
   const { kind } = useLocalSearchParams<{ kind: ImportKind }>();
   const [file, setFile] = useState<UploadedFile>();
   const [progress, setProgress] = useState<number>();
-  // A file that is left without importing is deleted too.
-  useEffect(
-    () => () => void (file && request({ method: 'delete', url: `/files/${file.fileKey}` }).catch(() => undefined)),
-    [file],
-  );
   if (!Object.hasOwn(importKinds, kind)) return <Redirect href="/" />;
 
   const choose = async (): Promise<void> => {

@@ -19,6 +19,7 @@ import { PublishDialog } from './PublishDialog';
 import { RiskEditor } from './RiskEditor';
 import { RiskTable } from './RiskTable';
 import { restoreAction } from './RowDialogs';
+import { UnpublishedBar } from './UnpublishedBar';
 import { VersionsDialog } from './VersionsDialog';
 
 export function MatrixScreen(): ReactElement {
@@ -40,20 +41,25 @@ export function MatrixScreen(): ReactElement {
         ? Promise.reject(new Failure(`Primero complete o elimine ${counted(unsaved, 'fila')} sin guardar.`))
         : action.onPress(),
   });
+  const [lastVersion] = matrix.versions;
+  const isPublished = lastVersion !== undefined && matrix.updatedAt <= lastVersion.publishedAt;
+  const publish =
+    mayEdit && onceSaved({ label: 'Publicar versión', icon: 'seal', onPress: () => setDialog('publish') });
+
   return (
     <Screen
       title={matrix.name}
       subtitle={dotted(
         unsaved > 0 && `${unsaved} sin guardar`,
         counted(matrix.rows.length, 'riesgo'),
-        `Versión ${matrix.version} en edición`,
+        isPublished ? `Versión ${lastVersion.version} publicada` : `Versión ${matrix.version} en edición`,
         matrix.reviewOn && `Revisión: ${formatDay(matrix.reviewOn)}`,
       )}
       parent="/iper-matrices"
       actions={[onceSaved(exportAction(`/iper-matrices/${id}/export`))]}
       primary={mayEdit && { label: 'Agregar riesgo', icon: 'add', onPress: () => rows.current?.add() }}
       menu={[
-        mayEdit && onceSaved({ label: 'Publicar versión', icon: 'seal', onPress: () => setDialog('publish') }),
+        publish,
         { label: 'Versiones publicadas', icon: 'file', onPress: () => setDialog('versions') },
         mayEdit && { label: 'Editar datos', icon: 'edit', onPress: () => setDialog('edit') },
         mayEdit && onceSaved({ label: 'Copiar a otro lugar', icon: 'version', onPress: () => setDialog('copy') }),
@@ -67,6 +73,8 @@ export function MatrixScreen(): ReactElement {
       ) : (
         <RiskTable rows={matrix.rows} scale={matrix.scale} />
       )}
+
+      {publish && !isPublished && matrix.rows.length > 0 && <UnpublishedBar publishAction={publish} />}
       {dialog === 'edit' && <MatrixDialog matrix={matrix} onClose={close} />}
       {dialog === 'copy' && <CopyMatrixDialog matrix={matrix} onClose={close} />}
       {dialog === 'publish' && <PublishDialog matrix={matrix} onClose={close} />}

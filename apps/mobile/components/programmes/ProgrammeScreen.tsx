@@ -12,8 +12,10 @@ import { SignableScreen, useSignable } from '@/components/signing/SignableScreen
 import { AppText } from '@/components/ui/AppText';
 import { DeadlineBadge } from '@/components/ui/DeadlineBadge';
 import { Facts } from '@/components/ui/Facts';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { useCan } from '@/hooks/account';
+import { usePublishedMatrices } from '@/hooks/notices';
 import { useRead } from '@/hooks/records';
 import { EvaluationDialog } from './EvaluationDialog';
 import { Measures } from './Measures';
@@ -28,13 +30,20 @@ export function ProgrammeScreen(): ReactElement {
     useRead<{ items: MeasureProgress[] }>(`/work-programmes/${programme?.id}/progress`, undefined, {
       enabled: programme?.state === 'signed',
     }).data?.items ?? [];
+  const matrices = usePublishedMatrices();
   const [dialog, setDialog] = useState<'approver' | 'evaluation'>();
   if (!programme) return <WaitingScreen title="Programa de trabajo" parent="/work-programmes" {...opened} />;
   const { matrixName, approverName, dueOn, evaluatedOn, evaluation } = programme;
   const evaluateBy = evaluationDue(programme);
   const close = (): void => setDialog(undefined);
+  const hasNewerMatrix = matrices.some(
+    ({ id, versionId }) => id === programme.matrixId && versionId !== programme.matrixVersionId,
+  );
   const body = (
     <>
+      {hasNewerMatrix && (
+        <Notice tone="warning" text="La matriz tiene una versión más reciente, que necesita su propio programa." />
+      )}
       <Facts facts={{ Matriz: matrixName, 'Representante legal': approverName }} columns={2} />
       <Row wrap>
         <AppText>{evaluateBy ? 'Evaluación anual' : `Plazo de ${PROGRAMME_DAYS} días`}</AppText>

@@ -9,7 +9,7 @@ import type { FieldBinding } from '@/hooks/form';
 const summaries: Record<Role, string> = {
   admin: 'Todo, incluidos los usuarios.',
   specialist: 'Todos los módulos, y firma auditorías e informes.',
-  hr: 'Trabajadores, capacitaciones, EPP y documentos. Lee lo demás.',
+  hr: 'Trabajadores, capacitaciones, EPP, horas, documentos e integrantes de comités. Lee lo demás.',
   member: 'Sus comités, sus hallazgos y los documentos.',
 };
 

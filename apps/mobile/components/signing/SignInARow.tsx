@@ -1,41 +1,44 @@
 import { counted } from '@treile/domain';
 import { useState, type ReactElement } from 'react';
+import type { SignatureTurn } from '@/hooks/firstDay';
 import { useLocalRecord } from '@/hooks/records';
 import { signingTarget } from '@/hooks/signables';
 import { enqueue } from '@/services/queue/enqueue';
 import { toast } from '@/services/toast';
 import { collectionOf } from '@/services/writes/signables';
 import { localRecord } from '@/stores/records';
-import type { HandOver } from '@/stores/session';
 import { SignerDialog } from './SignerDialog';
 
-interface SignInARowProps extends Pick<HandOver, 'records'> {
+interface SignInARowProps {
+  turns: SignatureTurn[];
   onClose: () => void;
 }
 
-/** One person signs several records, one after another. Leaving keeps the rest waiting for their signature. */
-export function SignInARow({ records, onClose }: SignInARowProps): ReactElement | null {
-  const [turn, setTurn] = useState(0);
-  const { kind = 'risk_notice', id = '' } = records[turn] ?? {};
-  const record = useLocalRecord(collectionOf(kind), id);
-  const signer = record?.signers[0];
+/** Takes several signatures, one after another. Cancelling leaves the remaining records pending. */
+export function SignInARow({ turns, onClose }: SignInARowProps): ReactElement | null {
+  const [turnIndex, setTurnIndex] = useState(0);
+  const { kind = 'risk_notice', recordId = '', workerId } = turns[turnIndex] ?? {};
+  const record = useLocalRecord(collectionOf(kind), recordId);
+  const signer = record?.signers.find((candidate) => candidate.workerId === workerId);
   if (!record || !signer) return null;
-  const goOn = async (): Promise<void> => {
-    if (!localRecord(collectionOf(kind), id)?.signers[0]?.signedAt) return onClose();
-    if (kind === 'training_session')
+
+  const advanceTurn = async (): Promise<void> => {
+    const missingSigners = localRecord(collectionOf(kind), recordId)?.signers.filter(({ signedAt }) => !signedAt) ?? [];
+    if (missingSigners.some(({ id }) => id === signer.id)) return onClose();
+    if (kind === 'training_session' && missingSigners.length === 0)
       await enqueue('training_session.close', signingTarget({ kind, record }), { absentIds: [] });
-    if (turn + 1 < records.length) return setTurn(turn + 1);
-    toast.success(`${counted(records.length, 'registro firmado', 'registros firmados')}.`);
+    if (turnIndex + 1 < turns.length) return setTurnIndex(turnIndex + 1);
+    toast.success(`${counted(turns.length, 'firma guardada', 'firmas guardadas')}.`);
     onClose();
   };
   return (
     <SignerDialog
-      key={id}
+      key={turnIndex}
       kind={kind}
       record={record}
       signer={signer}
-      title={`Firma ${turn + 1} de ${records.length}`}
-      onClose={() => void goOn().catch(toast.failure)}
+      title={`Firma ${turnIndex + 1} de ${turns.length}: ${signer.signerName}`}
+      onClose={() => void advanceTurn().catch(toast.failure)}
     />
   );
 }

@@ -13,7 +13,7 @@ import { Row } from '@/components/ui/Row';
 import { useCan } from '@/hooks/account';
 import { goBack } from '@/hooks/navigation';
 import { useRecord, type LoadedRecord } from '@/hooks/records';
-import { contentFor, signingTarget, stepOnline, type Signing } from '@/hooks/signables';
+import { contentFor, sendSigningLinks, signingTarget, stepOnline, type Signing } from '@/hooks/signables';
 import { confirm } from '@/services/confirm';
 import { enqueue } from '@/services/queue/enqueue';
 import { collectionOf } from '@/services/writes/signables';
@@ -141,7 +141,7 @@ export function SignableScreen({
     record.state === 'draft'
       ? {
           label: 'Enviar a firma',
-          onPress: async (): Promise<unknown> => (await confirm(questions.send)) && stepOnline(signing, 'send'),
+          onPress: async (): Promise<unknown> => (await confirm(questions.send)) && sendSigningLinks(signing),
         }
       : only &&
         !another &&

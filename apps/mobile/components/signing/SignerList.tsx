@@ -7,11 +7,10 @@ import { LinkCard } from '@/components/ui/LinkCard';
 import { Section } from '@/components/ui/Section';
 import { useCan, useOrganization } from '@/hooks/account';
 import { useLocalRecords } from '@/hooks/records';
-import { stepOnline, type Signing } from '@/hooks/signables';
+import { sendSigningLinks, type Signing } from '@/hooks/signables';
 import { api } from '@/services/api';
 import { sendNow } from '@/services/queue/sender';
 import { sendOnline } from '@/services/saveOnline';
-import { toast } from '@/services/toast';
 import { LinkDialog } from './LinkDialog';
 import { RequestBadge } from './RequestBadge';
 import { SignerDialog } from './SignerDialog';
@@ -31,16 +30,6 @@ export function SignerList({ detailOf, ...signing }: SignerListProps): ReactElem
   const signed = signers.filter(({ signedAt }) => signedAt).length;
   if (signers.length === 0) return null;
 
-  const sendAll = async (): Promise<void> => {
-    const unreached = (await stepOnline(signing, 'send')).signers.filter(
-      ({ signedAt, channel }) => !signedAt && !channel,
-    ).length;
-    toast.info(
-      unreached > 0
-        ? `Sin correo: ${unreached}. Pueden firmar en este equipo o con un código QR.`
-        : 'Los enlaces van en camino.',
-    );
-  };
   const actionsFor = (signer: SignatureRequest): Actions => {
     const path = `/signature-requests/${signer.id}`;
     const { email = signer.signerEmail, phone = signer.signerPhone } =
@@ -69,7 +58,7 @@ export function SignerList({ detailOf, ...signing }: SignerListProps): ReactElem
       action={
         mayAsk &&
         signed < signers.length &&
-        signers.length > 1 && { label: 'Enviar enlaces', icon: 'mail', onPress: sendAll }
+        signers.length > 1 && { label: 'Enviar enlaces', icon: 'mail', onPress: () => sendSigningLinks(signing) }
       }
     >
       <ExpandableList

@@ -7,7 +7,7 @@ import { Column } from '@/components/ui/Column';
 import { Waiting } from '@/components/ui/Waiting';
 import { useNames } from '@/hooks/companies';
 import { usePages } from '@/hooks/lists';
-import { useHasUnsentWork } from '@/hooks/sync';
+import { useHasUnsentWork, useIsLocalOnly } from '@/hooks/sync';
 import { TimelineItem } from './TimelineItem';
 
 export interface TimelineProps {
@@ -17,7 +17,11 @@ export interface TimelineProps {
 
 /** A record's history as sentences, newest first. */
 export function Timeline({ entityId, actionFor }: TimelineProps): ReactElement {
-  const entries = usePages<TimelineEntry>('/timeline', { entityId, sort: '-seq', limit: '20' });
+  const entries = usePages<TimelineEntry>(
+    '/timeline',
+    { entityId, sort: '-seq', limit: '20' },
+    !useIsLocalOnly(entityId),
+  );
   const unsent = useHasUnsentWork(entityId);
   const nameOf = useNames();
   const { items, loadMore } = entries;

@@ -1,4 +1,5 @@
 import { sexLabels, workerFormSchema, type Worker } from '@treile/domain';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SiteField } from '@/components/companies/SiteField';
 import { DateField } from '@/components/ui/DateField';
@@ -30,7 +31,11 @@ export function WorkerDialog({ worker, onClose }: WorkerDialogProps): ReactEleme
       'sex',
       'hiredOn',
     ]),
-    save: (input) => createOrEdit('workers', worker?.id, { ...input, companyId }).then(onClose),
+    async save(input) {
+      const { id } = await createOrEdit('workers', worker?.id, { ...input, companyId });
+      onClose();
+      if (!worker) router.push(`/workers/${id}`);
+    },
   });
   return (
     <FormDialog title={worker ? 'Editar la ficha' : 'Agregar persona'} form={form} onClose={onClose}>

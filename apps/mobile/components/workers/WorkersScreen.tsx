@@ -12,6 +12,7 @@ import { TwoLines } from '@/components/ui/TwoLines';
 import { useNames } from '@/hooks/companies';
 import { isBlank, useUrlFilters } from '@/hooks/lists';
 import { useWorkers } from '@/hooks/workers';
+import { FirstDayDialog } from './FirstDayDialog';
 import { WorkerDialog } from './WorkerDialog';
 
 const stateFilter: Filter = {
@@ -30,8 +31,9 @@ export function WorkersScreen(): ReactElement {
   const [filters] = useUrlFilters();
   const workers = useWorkers(filters);
   const nameOf = useNames();
-  const [adding, setAdding] = useState(false);
-  const add: Action = { label: 'Agregar persona', icon: 'add', onPress: () => setAdding(true) };
+  const [dialog, setDialog] = useState<'add' | 'firstDay'>();
+  const close = (): void => setDialog(undefined);
+  const add: Action = { label: 'Agregar persona', icon: 'add', onPress: () => setDialog('add') };
   const columns: TableColumn<Worker>[] = [
     { title: 'Nombre', flex: 2, sort: 'name', cell: ({ name }) => <TwoLines title={name} /> },
     { title: 'RUT', width: 140, sort: 'rut', cell: ({ rut }) => rut },
@@ -41,7 +43,11 @@ export function WorkersScreen(): ReactElement {
   return (
     <Screen
       title="Trabajadores"
-      actions={[workers.items.length > 0 && importRoster]}
+      actions={
+        isBlank(workers, filters)
+          ? []
+          : [importRoster, { label: 'Primer día', icon: 'sign', onPress: () => setDialog('firstDay') }]
+      }
       primary={!isBlank(workers, filters) && add}
     >
       <FilterBar searchLabel="Buscar por nombre, RUT o cargo" filters={[useSiteFilter(), stateFilter]} />
@@ -61,7 +67,8 @@ export function WorkersScreen(): ReactElement {
           secondaryAction: add,
         }}
       />
-      {adding && <WorkerDialog onClose={() => setAdding(false)} />}
+      {dialog === 'add' && <WorkerDialog onClose={close} />}
+      {dialog === 'firstDay' && <FirstDayDialog workerIds={[]} onClose={close} />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import {
   accidentCreateSchema,
   accidentEditSchema,
   field,
+  furthestState,
   newNode,
   nodeCreateSchema,
   nodeEditSchema,
@@ -37,7 +38,10 @@ const report: WriteKind<AccidentInput> = {
       id,
       workerName: view.get('workers', body.workerId ?? '')?.name ?? '',
     });
-    view.change('alerts', body.alertId ?? '', () => ({ accidentId: id }));
+    view.change('alerts', body.alertId ?? '', ({ state }) => ({
+      accidentId: id,
+      state: furthestState(state, 'in_progress'),
+    }));
   },
   fileKeys: photosIn,
 };

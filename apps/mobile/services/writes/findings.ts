@@ -1,14 +1,18 @@
 import {
+  buildObservedFinding,
   closeFindingSchema,
   commentSchema,
   findingCreateSchema,
   findingEditSchema,
   findingFrom,
+  furthestState,
+  observationCreateSchema,
   type CloseFindingInput,
   type CommentInput,
   type FindingEdit,
   type FindingInput,
   type Instant,
+  type ObservationInput,
   type RaisedFinding,
 } from '@treile/domain';
 import type { RecordView, WriteKind } from './kind';
@@ -65,11 +69,25 @@ const raise: WriteKind<FindingInput> = {
     if (!source || view.get('findings', id)) return;
     const cause = accident?.nodes.find((node) => node.id === body.causeNodeId);
     restateFindings(view, [], [findingFrom(id, body, source, cause?.text)], madeAt);
-    view.change('alerts', sourceId, () => ({ findingId: id }));
+    view.change('alerts', sourceId, ({ state }) => ({ findingId: id, state: furthestState(state, 'in_progress') }));
     view.change('accidents', sourceId, ({ actions }) => ({
       actions: [...actions.filter((other) => other.id !== id), { ...action, id }],
     }));
   },
+};
+
+const observe: WriteKind<ObservationInput> = {
+  collection: 'findings',
+  method: 'post',
+  path: () => '/findings/observations',
+  schema: observationCreateSchema,
+  describe: () => 'Hallazgo nuevo',
+  quote: ({ description }) => description,
+  creates: true,
+  apply(view, { recordId, body, madeAt }) {
+    if (!view.get('findings', recordId)) restateFindings(view, [], [buildObservedFinding(recordId, body)], madeAt);
+  },
+  fileKeys: ({ photoKeys }) => photoKeys,
 };
 
 const edit: WriteKind<FindingEdit> = {
@@ -112,6 +130,7 @@ const close: WriteKind<CloseFindingInput> = {
 
 export const findingWrites = {
   'finding.raise': raise,
+  'finding.observe': observe,
   'finding.edit': edit,
   'finding.comment': commentWrite('findings'),
   'finding.close': close,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createCompany } from '../../../../test/support/records';
 import { createCommittee, createMinutes } from '../../../../test/support/signing';
 import { createWorker } from '../../../../test/support/workforce';
 import {
@@ -36,6 +37,21 @@ const member = async (organization: Organization) => ({ id: (await newCommittee(
 const text = ({ admin }: Organization) => ({
   body: 'Texto',
   agreements: [{ id: 'a', text: 'Pintar', ownerId: admin.user.id }],
+});
+
+const minutesOfAllRoles = oncePer(async (organization) => {
+  const { admin } = organization;
+  // In a company of its own, since a seat makes its company visible to the member.
+  const ownCommittee = await newCommittee({ ...organization, company: await createCompany(admin) });
+  for (const role of everyone) {
+    await admin.post('/committee-members', {
+      committeeId: ownCommittee.id,
+      userId: organization[role].user.id,
+      side: 'employer',
+      kind: 'titular',
+    });
+  }
+  return admin.post(`/minutes/${(await createMinutes(admin, ownCommittee)).id}/send`);
 });
 
 export const examples: Examples = {
@@ -103,6 +119,10 @@ export const examples: Examples = {
     request: async (organization) => ({
       body: { ...text(organization), id: randomUUID(), meetingId: (await meeting(organization)).id },
     }),
+  },
+  'POST /minutes/:id/own-link': {
+    allowed: everyone,
+    request: async (organization) => ({ id: (await minutesOfAllRoles(organization)).id }),
   },
   'PATCH /minutes/:id': {
     allowed: prevention,

@@ -36,6 +36,22 @@ export const examples: Examples = {
     request: (organization) => ({ body: filters(organization) }),
     foreign: matchNothing('body'),
   },
+  'POST /findings/observations': {
+    ...createsRecord,
+    allowed: prevention,
+    request: async ({ company, admin }, caller) => ({
+      body: {
+        id: randomUUID(),
+        companyId: company.id,
+        siteId: company.site.id,
+        ownerId: admin.user.id,
+        description: 'Cable suelto',
+        severity: 'low',
+        dueDate: '2027-02-01',
+        photoKeys: [await caller.upload(await makeSignature())],
+      },
+    }),
+  },
   'GET /findings/:id': { ...staffRecord, request: finding },
   'PATCH /findings/:id': {
     ...someoneElses,

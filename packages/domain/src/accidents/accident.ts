@@ -151,6 +151,13 @@ export function mustStopAndNotify({ kind, criteria, fatal }: Pick<Accident, 'kin
   return kind === 'work' && (fatal || criteria.length > 0);
 }
 
+/** The steps that are due at once. Resuming work comes later, if at all. */
+export const IMMEDIATE_STEPS: UrgentStep[] = ['stopped', 'evacuated', 'toldLabourOffice', 'toldHealthOffice'];
+
+export function hasPendingUrgentSteps(accident: AccidentSummary): boolean {
+  return mustStopAndNotify(accident) && IMMEDIATE_STEPS.some((step) => !accident.steps[step]);
+}
+
 export const CLAIM_HOURS = 24;
 
 export const claimName = (kind: AccidentKind): string => (kind === 'disease' ? 'DIEP' : 'DIAT');

@@ -14,6 +14,6 @@ export function auditFindings(audit: AuditFindingSource, answers: Answer[]): Rai
     if (!finding) return [];
     const requirement = audit.items.find((item) => item.id === itemId)?.text ?? '';
     const source = { companyId, siteId, sourceType: 'audit' as const, sourceId, origin: auditOrigin(audit, itemId) };
-    return { ...finding, ...source, description: note || requirement, requirement, photoKeys };
+    return { ...finding, ...source, description: note || `No cumple: ${requirement}`, requirement, photoKeys };
   });
 }

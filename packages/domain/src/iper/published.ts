@@ -1,5 +1,5 @@
 import { v5 as nameBasedId } from 'uuid';
-import type { Day } from '../dates';
+import type { Day, Instant } from '../dates';
 import { fold } from '../text';
 import type { Worker } from '../workers';
 import type { IperRow } from './row';
@@ -17,6 +17,7 @@ export interface PublishedMatrix {
   name: string;
   versionId: string;
   version: number;
+  publishedAt: Instant;
   publishedOn: Day;
   reviewOn: Day;
   rows: PublishedRow[];

@@ -1,4 +1,4 @@
-import { seatLabels, sideLabels, type Committee, type Meeting } from '../committees';
+import { listVacantSeats, type Committee, type Meeting } from '../committees';
 import { addDays, addMonths, chileDay, daysBetween, formatDay, type Day } from '../dates';
 import { formatMonths, isWithin, lastTwelveMonths, monthOf, monthsIn } from '../indicators/periods';
 import { counted } from '../text';
@@ -6,7 +6,7 @@ import { verdicts, worstOf, type CompanyRecords, type Rule, type Verdict, type W
 
 const { evidenced, expired, missing, onSite } = verdicts;
 
-const REGISTRATION_WORKING_DAYS = 15;
+export const REGISTRATION_WORKING_DAYS = 15;
 
 export const needsCommittee = ({ headcount }: Workplace): boolean => headcount > 25;
 
@@ -43,10 +43,7 @@ function heldThisYear({ meetings }: Committee, today: Day): Meeting[] {
 export const committeeRules = {
   constituted: eachCommittee(({ validUntil, members }, { today }) => {
     if (validUntil < today) return expired(`Terminó el ${formatDay(validUntil)}.`);
-    const seated = (side: string, kind: string): boolean =>
-      members.filter((member) => member.side === side && member.kind === kind).length >= 3;
-    const whole = Object.keys(sideLabels).every((side) => Object.keys(seatLabels).every((kind) => seated(side, kind)));
-    return whole
+    return listVacantSeats(members).length === 0
       ? evidenced(`Vigente hasta el ${formatDay(validUntil)}.`)
       : missing('Cada parte necesita 3 titulares y 3 suplentes.');
   }),

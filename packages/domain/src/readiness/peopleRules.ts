@@ -1,5 +1,5 @@
 import { addMonths, formatDay } from '../dates';
-import { counted } from '../text';
+import { counted, formatNumber } from '../text';
 import { verdicts, type CompanyRecords, type RecordLink, type Rule, type Verdict } from './verdict';
 
 const { evidenced, expired, missing } = verdicts;
@@ -16,11 +16,11 @@ function ofEquipped(
   lack: string,
   have: string,
 ): Rule {
-  return ({ ppe }) => {
+  return ({ ppe, people }) => {
     if (ppe.equipped === 0) return missing('No hay entregas de EPP.');
     return lacking(ppe) > 0
       ? missing(`${persons(lacking(ppe))} ${lack}.`, source)
-      : evidenced(`${persons(ppe.equipped)} ${have}.`, source);
+      : evidenced(`${formatNumber(ppe.equipped)} de ${persons(people.active)} ${have}.`, source);
   };
 }
 

@@ -62,8 +62,8 @@ export const planningRules = {
       ? missing(`Hay ${counted(bare, 'riesgo')} sin medidas.`)
       : evidenced('Cada riesgo tiene evaluación, nivel y medidas.');
   }),
-  matrixReviewed: eachMatrix(({ publishedOn, reviewOn }, { accidents, today }) => {
-    const since = accidents.find(({ kind, occurredAt }) => kind !== 'incident' && chileDay(occurredAt) > publishedOn);
+  matrixReviewed: eachMatrix(({ publishedAt, publishedOn, reviewOn }, { accidents, today }) => {
+    const since = accidents.find(({ kind, occurredAt }) => kind !== 'incident' && occurredAt > publishedAt);
     if (since) return expired(`No se ha revisado después de: ${accidentLabel(since)}.`);
     const lapsed = reviewOn < today || addMonths(publishedOn, 12) < today;
     return (lapsed ? expired : evidenced)(`La última revisión se publicó el ${formatDay(publishedOn)}.`);

@@ -10,16 +10,15 @@ const range = (first: number, last: number): number[] =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
 /** The items that do not apply to every company. */
-const duties: { items: number[]; who: string; applies: (records: CompanyRecords) => boolean }[] = [
-  { items: [7], who: 'empresas de hasta 25', applies: ({ headcount }) => headcount <= 25 },
-  { items: range(30, 38), who: 'centros de más de 25', applies: ({ sites }) => sites.some(needsCommittee) },
+const duties: { items: number[]; applies: (records: CompanyRecords) => boolean }[] = [
+  { items: [7], applies: ({ headcount }) => headcount <= 25 },
+  { items: range(30, 38), applies: ({ sites }) => sites.some(needsCommittee) },
   {
     items: [39, 40],
-    who: 'centros de 10 a 25',
     applies: ({ sites }) => sites.some(({ headcount }) => headcount >= 10 && headcount <= 25),
   },
-  { items: range(41, 46), who: 'empresas de más de 100', applies: ({ headcount }) => headcount > 100 },
-  { items: [47, 48], who: 'empresas de hasta 100', applies: ({ headcount }) => headcount <= 100 },
+  { items: range(41, 46), applies: ({ headcount }) => headcount > 100 },
+  { items: [47, 48], applies: ({ headcount }) => headcount <= 100 },
 ];
 
 const fixes = {
@@ -90,6 +89,7 @@ function auditAnswer(item: number, { audit, today }: CompanyRecords): Verdict {
 export function judgeItem(item: number, records: CompanyRecords): Verdict & { fix: RecordLink } {
   const duty = duties.find(({ items }) => items.includes(item));
   const [rule, fix = fixes.audit] = readinessRules[item] ?? [];
-  const found = duty && !duty.applies(records) ? verdicts.exempt(`Es para ${duty.who} personas.`) : rule?.(records);
+  const found =
+    duty && !duty.applies(records) ? verdicts.exempt('No corresponde a la dotación de esta empresa.') : rule?.(records);
   return found ? { ...found, fix } : { ...auditAnswer(item, records), fix: fixes.audit };
 }

@@ -15,6 +15,8 @@ export type Agreement = InferType<typeof agreementSchema>;
 /** The meeting and its committee as they stood when the minutes were last saved or sent. */
 export interface Sitting extends Pick<Meeting, 'scheduledAt' | 'place' | 'agenda'> {
   committeeName: string;
+  /** Absent for a committee of the whole company. */
+  siteName?: string;
   members: (Seat & { name: string; present: boolean | null })[];
 }
 
@@ -43,9 +45,12 @@ export const minutesRules: SignableRules<OwnFields<Minutes>, Pick<Minutes, 'body
   drafted: true,
   label: ({ sitting }) => `${sitting.committeeName}, ${formatInstant(sitting.scheduledAt)}`,
   facts: ({ body, agreements, sitting }) => ({ body, agreements, sitting }),
-  statement: ({ body, agreements, sitting: { committeeName, scheduledAt, place, agenda, members } }, nameOf) => ({
+  statement: (
+    { body, agreements, sitting: { committeeName, siteName = '', scheduledAt, place, agenda, members } },
+    nameOf,
+  ) => ({
     title: `Acta de reunión: ${committeeName}`,
-    facts: { Fecha: formatInstant(scheduledAt), Lugar: place },
+    facts: { Fecha: formatInstant(scheduledAt), Lugar: place, 'Centro de trabajo': siteName },
     sections: [
       agenda !== '' && { heading: 'Tabla', text: agenda },
       { heading: 'Temas tratados', text: body },

@@ -1,5 +1,6 @@
 import {
   accidentFormSchema,
+  furthestState,
   lacksWorker,
   NEEDS_WORKER,
   reportIdFor,
@@ -56,7 +57,13 @@ export async function reportAccident(call: WriteCall, { input }: Arguments<Accid
   if (input.alertId) {
     const alert = await lockAlert(call, input.alertId);
     if (alert.companyId !== input.companyId) throw problems.notFound();
-    await updateRecord(call, 'alert', alert, { accidentId: id }, 'became_accident');
+    await updateRecord(
+      call,
+      'alert',
+      alert,
+      { accidentId: id, state: furthestState(alert.state, 'in_progress') },
+      'became_accident',
+    );
   }
   return id;
 }

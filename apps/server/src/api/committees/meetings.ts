@@ -1,11 +1,12 @@
 import { formatInstant, type MeetingInput } from '@treile/domain';
 import ical, { ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
-import { Committees, Meetings, type MeetingRow } from '../../database/models';
+import { Committees, MeetingMinutes, Meetings, type MeetingRow } from '../../database/models';
 import { now } from '../../database/table';
 import type { Arguments } from '../../http/endpoint';
 import type { Work, WriteCall } from '../../services/context';
 import { startJob, type Job } from '../../services/jobs';
-import { createRecord, findOwned, lockOwned, updateRecord } from '../../services/records';
+import { problems } from '../../services/problem';
+import { createRecord, findAllOwned, findOwned, lockOwned, updateRecord } from '../../services/records';
 import { findCommittee, membersOf } from './queries';
 
 const USUAL_LENGTH_MS = 3_600_000;
@@ -79,11 +80,28 @@ export async function scheduleMeeting(call: WriteCall, { input }: Arguments<Meet
   return meeting.id;
 }
 
-export async function editMeeting(
-  call: WriteCall,
-  { id, input: { attendeeIds, ...notice } }: Arguments<Partial<MeetingInput>>,
-): Promise<void> {
+/** A meeting is part of its minutes: it changes only while their latest version is a draft, and signed ones forbid cancelling it. */
+async function assertMeetingEditable(call: WriteCall, meetingId: string, isCancelling: boolean): Promise<void> {
+  const versions = await findAllOwned(call, MeetingMinutes, {
+    where: { meetingId },
+    attributes: ['state'],
+    order: ['version'],
+  });
+  const relevantVersions = isCancelling ? versions : versions.slice(-1);
+  if (relevantVersions.some(({ state }) => state !== 'draft')) {
+    throw problems.conflict(
+      'has_minutes',
+      'El acta ya se envió a firma. Para corregir la reunión, devuélvala a borrador o cree una nueva versión.',
+    );
+  }
+}
+
+export async function editMeeting(call: WriteCall, { id, input }: Arguments<Partial<MeetingInput>>): Promise<void> {
+  const { attendeeIds, ...notice } = input;
   const meeting = await lockOwned(call, Meetings, id);
-  if (await updateRecord(call, 'meeting', meeting, notice)) await announce(call, meeting);
-  await updateRecord(call, 'meeting', meeting, { attendeeIds: await present(call, meeting.committeeId, attendeeIds) });
+  const hasNewNotice = await updateRecord(call, 'meeting', meeting, notice);
+  const attendance = { attendeeIds: await present(call, meeting.committeeId, attendeeIds) };
+  const hasNewAttendance = await updateRecord(call, 'meeting', meeting, attendance, 'attendance_taken');
+  if (hasNewNotice || hasNewAttendance) await assertMeetingEditable(call, id, notice.state === 'cancelled');
+  if (hasNewNotice) await announce(call, meeting);
 }

@@ -1,9 +1,10 @@
 import type { CommitteeMember, MemberInput } from '@treile/domain';
 import { CommitteeMembers, Committees, Users, Workers, type MemberRow } from '../../database/models';
 import type { Arguments } from '../../http/endpoint';
-import type { Scope, WriteCall } from '../../services/context';
+import type { Scope, Work, WriteCall } from '../../services/context';
 import { problems } from '../../services/problem';
 import { assertOwned, findOwned, lockOwned, onDuplicate, pick } from '../../services/records';
+import { sql } from '../../services/sql';
 import { membersOf, presentMember } from './queries';
 
 export async function readMember(scope: Scope, { id }: { id: string }): Promise<CommitteeMember> {
@@ -30,8 +31,26 @@ async function seat(call: WriteCall, member: MemberRow): Promise<string> {
   return member.id;
 }
 
-export function addMember(call: WriteCall, { input }: Arguments<MemberInput>): Promise<string> {
-  return seat(call, CommitteeMembers.build({ ...input, orgId: call.orgId }));
+/** Links each seat that has a worker and no user to the organization's user with that worker's e-mail address, unless workers share it. */
+export async function linkSeatsByEmail(work: Work, only: { memberId: string } | { userId: string }): Promise<void> {
+  const linkedSeats = await sql<CommitteeMember>(
+    work,
+    `UPDATE committee_members AS seat SET user_id = users.id FROM workers, users
+     WHERE seat.org_id = $orgId AND seat.user_id IS NULL AND workers.id = seat.worker_id
+       AND users.org_id = $orgId AND users.email = workers.email AND ${'userId' in only ? 'users.id = $userId' : 'seat.id = $memberId'}
+       AND NOT EXISTS (SELECT FROM workers AS other WHERE other.company_id = workers.company_id AND other.email = workers.email AND other.id <> workers.id)
+       AND NOT EXISTS (SELECT FROM committee_members WHERE committee_id = seat.committee_id AND user_id = users.id)
+     RETURNING seat.id, committee_id AS "committeeId", worker_id AS "workerId", user_id AS "userId", side, kind, office, workers.name`,
+    { orgId: work.orgId, ...only },
+  );
+  for (const { committeeId, name, ...linkedSeat } of linkedSeats)
+    work.log('committee', committeeId, 'seat_linked', { name, seat: linkedSeat });
+}
+
+export async function addMember(call: WriteCall, { input }: Arguments<MemberInput>): Promise<string> {
+  const memberId = await seat(call, CommitteeMembers.build({ ...input, orgId: call.orgId }));
+  await linkSeatsByEmail(call, { memberId });
+  return memberId;
 }
 
 export async function editMember(call: WriteCall, { id, input }: Arguments<Partial<MemberInput>>): Promise<string> {

@@ -7,7 +7,7 @@ import {
   type RaisedFinding,
   type Signer,
 } from '@treile/domain';
-import { Committees, MeetingMinutes, Meetings, Users, type MinutesRow } from '../../database/models';
+import { Committees, MeetingMinutes, Meetings, Sites, Users, type MinutesRow } from '../../database/models';
 import type { Scope } from '../../services/context';
 import { problems } from '../../services/problem';
 import { assertOwned, findOwned, updateRecord } from '../../services/records';
@@ -42,11 +42,13 @@ async function fromMeeting(
     office,
     present: attendeeIds.length > 0 ? attendeeIds.includes(id) : null,
   }));
+  const { name: committeeName, siteId } = await findOwned(scope, Committees, committeeId);
   return {
     companyId,
     committeeId,
     sitting: {
-      committeeName: (await findOwned(scope, Committees, committeeId)).name,
+      committeeName,
+      ...(siteId && { siteName: (await findOwned(scope, Sites, siteId)).name }),
       scheduledAt,
       place,
       agenda,

@@ -24,7 +24,7 @@ export function membersOf(scope: Scope, committeeIds: string[]): Promise<Reachab
     scope,
     `SELECT seat.id, committee_id AS "committeeId", worker_id AS "workerId", user_id AS "userId", side, kind, office,
        coalesce(workers.name, users.name) AS name, coalesce(workers.rut, users.rut) AS rut,
-       coalesce(workers.email, users.email) AS email, workers.phone
+       coalesce(workers.email, users.email) AS email, workers.phone, coalesce(workers.active, users.active) AS active
      FROM committee_members AS seat LEFT JOIN workers ON workers.id = worker_id LEFT JOIN users ON users.id = user_id
      WHERE seat.org_id = $orgId AND committee_id = ANY($committeeIds) ORDER BY side, kind DESC, seat.created_at`,
     { orgId: scope.orgId, committeeIds },
@@ -32,7 +32,7 @@ export function membersOf(scope: Scope, committeeIds: string[]): Promise<Reachab
 }
 
 export function presentMember(member: CommitteeMember): CommitteeMember {
-  return pick(member, ['id', 'committeeId', 'workerId', 'userId', 'side', 'kind', 'office', 'name']);
+  return pick(member, ['id', 'committeeId', 'workerId', 'userId', 'side', 'kind', 'office', 'name', 'active']);
 }
 
 async function presentMeetings(scope: Scope, rows: MeetingRow[]): Promise<Meeting[]> {

@@ -20,6 +20,7 @@ import { assertPlace } from '../companies/queries';
 import type { ApiModule } from '../module';
 import { editMeeting, mailMeeting, scheduleMeeting } from './meetings';
 import { addMember, editMember, readMember, removeMember } from './members';
+import { issueOwnSigningLink } from './ownSigningLink';
 import { findCommittee, findMeeting, listCommittees, readCommittee, readMeeting } from './queries';
 
 async function constitute(call: WriteCall, { input }: Arguments<CommitteeInput>): Promise<string> {
@@ -60,6 +61,7 @@ export const committees: ApiModule = {
     read({ path: '/meetings/:id', permission: 'committees.read', run: readMeeting }),
     write({ ...meeting, path: '/meetings', schema: meetingCreateSchema, status: 201, run: scheduleMeeting }),
     write({ ...meeting, method: 'patch', path: '/meetings/:id', schema: meetingEditSchema, run: editMeeting }),
+    read({ method: 'post', path: '/minutes/:id/own-link', permission: 'committees.read', run: issueOwnSigningLink }),
   ],
   readers: { committee: whoeverFinds(findCommittee), meeting: whoeverFinds(findMeeting) },
   fieldPack: {

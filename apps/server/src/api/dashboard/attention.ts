@@ -3,8 +3,10 @@ import {
   chileDay,
   CLAIM_HOURS,
   DUE_SOON_DAYS,
+  IMMEDIATE_STEPS,
   NOTICE_DAYS,
   PROGRAMME_DAYS,
+  REGISTRATION_WORKING_DAYS,
   signableRules,
   type AttentionGroup,
   type AttentionKind,
@@ -19,11 +21,21 @@ import { LAST_PUBLISHED } from '../iper-matrices/published';
 import { REPLACEMENTS_DUE } from '../ppe/replacements';
 
 const LINES_PER_KIND = 10;
+/** Working days are taken as Monday to Friday, so holidays can only make the real deadline later. */
+const REGISTRATION_CALENDAR_DAYS = (REGISTRATION_WORKING_DAYS / 5) * 7;
+
+const SIGNED_RECORD_PATH = `CASE target_type ${Object.entries(signableRules)
+  .map(([kind, { collection }]) => `WHEN '${kind}' THEN '/${collection}/'`)
+  .join(' ')} END || target_id`;
 
 /** Each gives a company, a title, the record's screen, and a deadline as a day or as a moment. */
 function sources(call: Call): Record<AttentionKind, string> {
   const soon = `$today::date + ${NOTICE_DAYS}`;
   return {
+    urgentSteps: `SELECT accidents.company_id, 'Accidente de ' || name, '/accidents/' || accidents.id, NULL, NULL
+      FROM accidents JOIN workers ON workers.id = worker_id
+      WHERE kind = 'work' AND (fatal OR criteria <> '[]') AND archived_at IS NULL
+        AND (${IMMEDIATE_STEPS.map((step) => `steps ->> '${step}' IS NULL`).join(' OR ')})`,
     alert: `SELECT company_id, CASE kind WHEN 'medical' THEN 'Alerta médica' ELSE title END, '/alerts/' || id, NULL, NULL
       FROM alerts WHERE state = 'open' AND ${alertIsVisible(call)}`,
     claim: `SELECT accidents.company_id, CASE kind WHEN 'disease' THEN 'DIEP de ' ELSE 'DIAT de ' END || name, '/accidents/' || accidents.id,
@@ -42,15 +54,23 @@ function sources(call: Call): Record<AttentionKind, string> {
       WHERE archived_at IS NULL AND valid_until <= ${soon} AND NOT EXISTS (SELECT FROM committees AS next
         WHERE (next.company_id, next.site_id) IS NOT DISTINCT FROM (committees.company_id, committees.site_id)
           AND next.archived_at IS NULL AND next.constituted_on >= committees.valid_until - ${NOTICE_DAYS})`,
+    registration: `SELECT company_id, name, '/committees/' || id, coalesce(elected_on, constituted_on) + ${REGISTRATION_CALENDAR_DAYS}, NULL
+      FROM committees WHERE archived_at IS NULL AND registered_on IS NULL AND valid_until > ${soon}`,
+    uninformed: `SELECT company_id, count(*) || CASE count(*) WHEN 1 THEN ' persona' ELSE ' personas' END || ' sin informar de sus riesgos',
+        '/risk-notices?standing=missing', NULL, NULL
+      FROM workers WHERE active AND NOT EXISTS (SELECT FROM risk_notices WHERE worker_id = workers.id)
+        AND company_id IN (SELECT matrix.company_id FROM ${LAST_PUBLISHED})
+      GROUP BY company_id`,
     matrix: `SELECT company_id, name, '/iper-matrices/' || id, review_on, NULL FROM iper_matrices WHERE archived_at IS NULL AND review_on <= ${soon}`,
     document: `SELECT companies.id, title, '/documents/' || documents.id, review_on, NULL
       FROM documents JOIN companies ON companies.org_id = documents.org_id AND companies.id = coalesce(company_id, companies.id)
       WHERE archived_at IS NULL AND review_on <= ${soon}`,
-    signature: `SELECT company_id, CASE count(*) WHEN 1 THEN min(signer_name) || ': ' ELSE '' END || min(label),
-        CASE target_type ${Object.entries(signableRules)
-          .map(([kind, { collection }]) => `WHEN '${kind}' THEN '/${collection}/'`)
-          .join(' ')} END || target_id, NULL, NULL
-      FROM signature_requests WHERE state <> 'signed' GROUP BY company_id, target_type, target_id`,
+    declined: `SELECT company_id, signer_name || ': ' || label, ${SIGNED_RECORD_PATH}, NULL, NULL FROM signature_requests WHERE state = 'declined'`,
+    // The receipts of one document, which may be thousands, are one line.
+    signature: `SELECT company_id, CASE count(*) WHEN 1 THEN min(signer_name) || ': ' ELSE '' END || label,
+        CASE count(DISTINCT target_id) WHEN 1 THEN min(${SIGNED_RECORD_PATH}) ELSE '/signature-requests' END, NULL, NULL
+      FROM signature_requests WHERE state <> 'signed' AND state <> 'declined'
+      GROUP BY company_id, label, CASE WHEN target_type <> 'document_receipt' THEN target_id END`,
     ppe: `SELECT "companyId", "workerName" || ': ' || name, '/workers/' || "workerId", "dueOn", NULL FROM (${REPLACEMENTS_DUE}) AS due`,
   };
 }

@@ -1,13 +1,35 @@
 import { randomUUID } from 'node:crypto';
-import { findingFrom, type FindingInput } from '@treile/domain';
+import {
+  buildObservedFinding,
+  findingFrom,
+  furthestState,
+  type FindingInput,
+  type ObservationInput,
+  type RaisedFinding,
+} from '@treile/domain';
 import { CauseNodes, Findings } from '../../database/models';
 import type { Arguments } from '../../http/endpoint';
 import type { WriteCall } from '../../services/context';
+import { attachImages } from '../../services/files/attachments';
 import { problems } from '../../services/problem';
 import { findOwned, lockOwned, updateRecord } from '../../services/records';
 import { investigate } from '../accidents/accidents';
 import { lockAlert } from '../alerts/queries';
+import { assertPlace } from '../companies/queries';
 import { restateFindings } from './raise';
+
+async function insertFinding(call: WriteCall, finding: RaisedFinding): Promise<void> {
+  if (await Findings.count({ where: { id: finding.id }, transaction: call.transaction })) throw problems.duplicate();
+  await restateFindings(call, [], [finding]);
+}
+
+export async function recordObservation(call: WriteCall, { input }: Arguments<ObservationInput>): Promise<string> {
+  const { id = randomUUID() } = input;
+  await assertPlace(call, input);
+  await attachImages(call, 'finding', id, input.photoKeys);
+  await insertFinding(call, buildObservedFinding(id, input));
+  return id;
+}
 
 /** A finding from an alert, or a corrective action of an investigation. */
 export async function raiseFinding(call: WriteCall, { input }: Arguments<FindingInput>): Promise<string> {
@@ -17,9 +39,15 @@ export async function raiseFinding(call: WriteCall, { input }: Arguments<Finding
   const cause = causeNodeId
     ? await findOwned(call, CauseNodes, causeNodeId, { where: { accidentId: sourceId } })
     : undefined;
-  if (await Findings.count({ where: { id }, transaction: call.transaction })) throw problems.duplicate();
-  await restateFindings(call, [], [findingFrom(id, input, source, cause?.text)]);
-  if (alert) await updateRecord(call, 'alert', alert, { findingId: id }, 'became_finding');
+  await insertFinding(call, findingFrom(id, input, source, cause?.text));
+  if (alert)
+    await updateRecord(
+      call,
+      'alert',
+      alert,
+      { findingId: id, state: furthestState(alert.state, 'in_progress') },
+      'became_finding',
+    );
   return id;
 }
 

@@ -5,12 +5,13 @@ import {
   findingEditSchema,
   findingExportSchema,
   findingQuerySchema,
+  observationCreateSchema,
 } from '@treile/domain';
 import { read, write } from '../../http/endpoint';
 import { whoeverFinds } from '../../services/access';
 import type { ApiModule } from '../module';
 import { mailAssignments } from './assignmentMail';
-import { raiseFinding, withdrawAction } from './byHand';
+import { raiseFinding, recordObservation, withdrawAction } from './byHand';
 import { exportFindings } from './exportFindings';
 import { closeFinding, commentOnFinding, editFinding, reopenFinding } from './followUp';
 import { logOverdueFindings } from './overdue';
@@ -36,6 +37,14 @@ export const findings: ApiModule = {
       schema: findingCreateSchema,
       status: 201,
       run: raiseFinding,
+    }),
+    write({
+      ...working,
+      path: '/findings/observations',
+      permission: 'findings.edit',
+      schema: observationCreateSchema,
+      status: 201,
+      run: recordObservation,
     }),
     write({ ...working, method: 'delete', path: '/findings/:id', permission: 'findings.edit', run: withdrawAction }),
     write({ ...working, method: 'patch', path: '/findings/:id', schema: findingEditSchema, run: editFinding }),

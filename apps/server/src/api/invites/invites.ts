@@ -20,6 +20,7 @@ import { createRecord, findOwned, lockOwned, onDuplicate, pick, updateRecord } f
 import { findLink, makeLink, revokeLinks, spendLink } from '../../services/secretLinks';
 import { runWork } from '../../services/timeline/work';
 import { createUser, hashPassword } from '../auth/accounts';
+import { linkSeatsByEmail } from '../committees/members';
 import { readOrganization } from '../users/routes';
 
 export function presentInvite(row: InviteRow): Invite {
@@ -125,6 +126,9 @@ export async function acceptInvite(
     if (locked.state !== 'pending') throw unusable(locked.state);
     if (!(await spendLink(work, link))) throw unusable('revoked');
     await updateRecord(work, 'invite', locked, { state: 'accepted' });
-    return signIn(work, await createUser(work, person, passwordHash));
+    const user = await createUser(work, person, passwordHash);
+    // Only an e-mailed invite proves that the address is the user's.
+    if (row.email) await linkSeatsByEmail(work, { userId: user.id });
+    return signIn(work, user);
   });
 }

@@ -11,12 +11,13 @@ export async function publishedMatrices(scope: Scope, companyId: string): Promis
   const matrices = await sql<PublishedMatrix>(
     scope,
     `SELECT matrix.id, matrix.company_id AS "companyId", last.site_id AS "siteId", last.name, last.id AS "versionId", last.version,
-       chile_day(published_at) AS "publishedOn", coalesce(review_on, chile_day(published_at) + 365) AS "reviewOn", rows
+       published_at AS "publishedAt", chile_day(published_at) AS "publishedOn", coalesce(review_on, chile_day(published_at) + 365) AS "reviewOn", rows
      FROM ${LAST_PUBLISHED} AND matrix.org_id = $orgId AND matrix.company_id = $companyId ORDER BY matrix.created_at`,
     { orgId: scope.orgId, companyId },
   );
   return matrices.map((matrix) => ({
     ...matrix,
+    publishedAt: new Date(matrix.publishedAt).toISOString(),
     rows: matrix.rows.map((row) =>
       pick(row, [
         'id',

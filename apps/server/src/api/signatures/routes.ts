@@ -19,11 +19,11 @@ import { findOwned } from '../../services/records';
 import { mailStatement } from '../../services/signing/collect';
 import {
   channelFor,
+  issueDirectLink,
   remindSigner,
   reopenRequests,
   sendLink,
   sendLinks,
-  signingUrl,
 } from '../../services/signing/links';
 import { lockRequest, presentRequest } from '../../services/signing/requests';
 import { runWork } from '../../services/timeline/work';
@@ -43,13 +43,9 @@ async function resend(call: Call & Work, { id, input }: Arguments<{ channel?: Ch
   await sendLinks(call, [request], input.channel);
 }
 
-/** For a QR code or the share sheet. Links already sent stay good. */
+/** For a QR code or the share sheet. */
 function handOverLink(call: Call, { id }: Arguments): Promise<{ url: string }> {
-  return runWork(call, call.user, async (work) => {
-    const request = await (await reopen(call, work, id)).save({ transaction: work.transaction });
-    work.log(request.targetType, request.targetId, 'link_sent', { signerName: request.signerName });
-    return { url: await signingUrl(work, request) };
-  });
+  return runWork(call, call.user, async (work) => issueDirectLink(work, await reopen(call, work, id)));
 }
 
 function listUnsigned(call: Call, { input }: Arguments<ListQuery>): Promise<Page<SignatureRequest>> {

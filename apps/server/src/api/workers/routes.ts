@@ -24,7 +24,10 @@ import { findCompany } from '../companies/queries';
 import type { ApiModule } from '../module';
 import { rosterOf, WORKER_FIELDS } from './roster';
 
-const repeatedRut = onDuplicate('rut', 'La empresa ya tiene a una persona con este RUT, activa o inactiva.');
+const repeatedRut = onDuplicate(
+  'rut',
+  'La empresa ya tiene a una persona con este RUT. Si está inactiva, búsquela con el filtro Estado y reactívela.',
+);
 
 async function readWorker(scope: Scope, { id }: { id: string }): Promise<Worker> {
   return pick(await findOwned(scope, Workers, id), WORKER_FIELDS);
