@@ -100,3 +100,33 @@ test('a missing column and two rival columns are asked about', () => {
   ]);
   expect(questions.map(({ about }) => about)).toEqual(['rut', 'position']);
 });
+
+test.each([
+  ['an empty row', [[]]],
+  ['five empty rows', [[], [], [], [], []]],
+  ['a title', [['Planta Quilicura'], []]],
+  ['a title merged across the sheet', [Array<string>(6).fill('Identificación de peligros')]],
+  ['three notes', [['Exportado: 05-01-2027'], ['Fuente: terreno'], ['Revisión 3']]],
+])('a two-row matrix header keeps every column with %s between its rows', (_name, separators: string[][]) => {
+  const rows = [
+    ['Proceso', 'Tarea', 'Peligro', 'Riesgo', 'Evaluación', ''],
+    ...separators,
+    ['', '', '', '', 'Probabilidad', 'Consecuencia'],
+    ['Bodega', 'Apilado', 'Carga inestable', 'Golpe', '2', '1'],
+  ];
+  expect(interpret('iper', [{ name: 'Hoja', rows, merges: [] }])).toMatchObject({
+    rows: [{ process: 'Bodega', task: 'Apilado', hazard: 'Carga inestable', probability: 2, consequence: 1 }],
+    problems: [],
+    questions: [],
+  });
+});
+
+test('a one-cell data row above a repeated header is reported, not taken for part of the header', () => {
+  const { rows, problems } = read([
+    ['RUT', 'Nombre'],
+    ['', 'Ana'],
+    ['RUT', 'Nombre'],
+    ['22.222.222-2', 'Luis'],
+  ]);
+  expect({ rows, problems }).toMatchObject({ rows: [{ row: 4 }], problems: [{ row: 2 }] });
+});

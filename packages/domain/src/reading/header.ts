@@ -15,6 +15,8 @@ export interface Header {
 
 export const HEADER_SEARCH_ROWS = 60;
 const DEEPEST_HEADER = 4;
+/** Header rows plus the separator rows between them. */
+const MAX_HEADER_SPAN = 12;
 const LONGEST_TITLE = 90;
 
 function columnsFor({ exact, loose, never }: ColumnRule, titles: string[][]): number[] {
@@ -41,8 +43,9 @@ function stackTitles(band: string[][]): string[][] {
   );
 }
 
-function judge(rows: string[][], top: number, bottom: number, rules: Rules): Header {
-  const titles = stackTitles(rows.slice(top, bottom + 1));
+/** `lastRow` is the 1-based number of the last row of `band`. */
+function scoreHeader(band: string[][], lastRow: number, rules: Rules): Header {
+  const titles = stackTitles(band);
   const compacted = titles.map((stack) =>
     stack
       .map((title) => compact(title).slice(0, LONGEST_TITLE + 1))
@@ -59,24 +62,45 @@ function judge(rows: string[][], top: number, bottom: number, rules: Rules): Hea
   }
   const labels = titles.filter((stack) => stack.at(-1)?.endsWith(':')).length;
   return {
-    row: bottom + 1,
+    row: lastRow,
     titles,
     candidates,
     score: [...weights.values()].reduce((sum, weight) => sum + weight, 0) - labels / 2,
   };
 }
 
-/** A lower row belongs to the header while it leaves most of the top row's titles standing: blank under them, or merged. */
+/** True for an empty row, or a caption: a single text that lies under a column that `topRow` already names. */
+function isSeparatorRow(row: string[], topRow: string[], titledColumns: number[]): boolean {
+  const textCount = new Set(row.filter(Boolean)).size;
+  if (textCount !== 1) return textCount === 0;
+  return titledColumns.some((column) => row[column] && row[column] !== topRow[column]);
+}
+
+/**
+ * A lower row belongs to the header while it leaves most of the top row's titles standing: blank under them, or merged.
+ * Separator rows between the header's rows are skipped.
+ */
 function bandFrom(rows: string[][], top: number, rules: Rules): Header {
-  let header = judge(rows, top, top, rules);
+  const topRow = rows[top] ?? [];
+  const band = [topRow];
+  let header = scoreHeader(band, top + 1, rules);
   const titled = [...new Set(Object.values(header.candidates).flat())];
-  for (let bottom = top + 1; titled.length > 1 && bottom < Math.min(rows.length, top + DEEPEST_HEADER); bottom += 1) {
-    const lower = rows[bottom] ?? [];
-    const merged = titled.filter((column) => lower[column] === rows[top]?.[column]).length;
-    if (merged + titled.filter((column) => !lower[column]).length < titled.length / 2) break;
-    const deeper = judge(rows, top, bottom, rules);
-    if (deeper.score > header.score || merged > titled.length / 2)
-      header = deeper.score >= header.score ? deeper : { ...header, row: deeper.row };
+  if (titled.length < 2) return header;
+  let hasSkippedText = false;
+  for (const [offset, lower] of rows.slice(top + 1, top + MAX_HEADER_SPAN).entries()) {
+    if (isSeparatorRow(lower, topRow, titled)) {
+      hasSkippedText ||= lower.some(Boolean);
+      continue;
+    }
+    const merged = titled.filter((column) => lower[column] === topRow[column]).length;
+    const blank = titled.filter((column) => !lower[column]).length;
+    if (band.length === DEEPEST_HEADER || merged + blank < titled.length / 2) break;
+    band.push(lower);
+    const deeper = scoreHeader(band, top + offset + 2, rules);
+    if (deeper.score > header.score) header = deeper;
+    // Skipped text above a row that only repeats the titles is data, so the header does not extend over it.
+    else if (merged > titled.length / 2 && !hasSkippedText)
+      header = deeper.score === header.score ? deeper : { ...header, row: deeper.row };
   }
   return header;
 }
@@ -88,7 +112,7 @@ export function findHeader(rows: string[][], rules: Rules, lastRow?: number): He
     .map((top) => bandFrom(rows, top, rules))
     .filter(({ row }) => lastRow === undefined || row === lastRow);
   const fallback = lastRow
-    ? judge(rows, lastRow - 1, lastRow - 1, rules)
+    ? scoreHeader(rows.slice(lastRow - 1, lastRow), lastRow, rules)
     : { row: 0, titles: [], candidates: {}, score: 0 };
   return bands.reduce((best, band) => (band.score > best.score ? band : best), fallback);
 }
