@@ -10,6 +10,7 @@ import type { Arguments } from '../../http/endpoint';
 import type { Call } from '../../services/context';
 import { severityTones, type Tone } from '../../services/pdf/theme';
 import { problems } from '../../services/problem';
+import { buildCompanySheets } from '../../services/sheets/companySheets';
 import { storeWorkbook, type Export } from '../../services/sheets/storeWorkbook';
 import { lookUpNames } from '../../services/signing/parties';
 import { listFindings } from './queries';
@@ -33,7 +34,7 @@ export async function exportFindings(
     input.companyId,
     ...items.flatMap(({ siteId, ownerId, closedBy }) => [siteId, ownerId, closedBy]),
   ]);
-  return storeWorkbook(call, `Hallazgos ${nameOf(input.companyId)} ${chileDay()}`, [
+  const sheets = await buildCompanySheets(call, input.companyId, { 'Exportado el': { day: chileDay() } }, [
     {
       name: 'Hallazgos',
       columns: {
@@ -64,4 +65,5 @@ export async function exportFindings(
       ]),
     },
   ]);
+  return storeWorkbook(call, `Hallazgos ${nameOf(input.companyId)} ${chileDay()}`, sheets);
 }

@@ -11,12 +11,13 @@ import {
   type IperVersion,
   type RiskLevel,
 } from '@treile/domain';
-import { Companies, IperMatrices, IperVersions } from '../../database/models';
+import { IperMatrices, IperVersions } from '../../database/models';
 import type { Arguments } from '../../http/endpoint';
 import type { Call, Scope } from '../../services/context';
 import { holdFiles } from '../../services/files/attachments';
 import type { Tone } from '../../services/pdf/theme';
 import { findOwned, pick } from '../../services/records';
+import { buildCompanySheets } from '../../services/sheets/companySheets';
 import type { SheetCell, SheetSpec } from '../../services/sheets/sheet';
 import { storeWorkbook, type Export } from '../../services/sheets/storeWorkbook';
 import { lookUpNames } from '../../services/signing/parties';
@@ -53,7 +54,6 @@ export async function matrixSheets(
   scope: Scope,
   { companyId, siteId, name, scale, version, rows, reason, publishedAt, publishedBy }: Exported,
 ): Promise<SheetSpec[]> {
-  const company = await findOwned(scope, Companies, companyId);
   const nameOf = await lookUpNames(scope, [siteId, publishedBy ?? null]);
   const words = (axis: Axis): string =>
     Object.entries(scoreWords[scale][axis])
@@ -61,8 +61,6 @@ export async function matrixSheets(
       .join('; ');
   const facts: Record<string, SheetCell | undefined> = {
     Matriz: name,
-    Empresa: company.name,
-    RUT: company.rut,
     'Centro de trabajo': nameOf(siteId) || 'Todos',
     Versión: publishedAt ? String(version) : `${version} (sin publicar)`,
     'Publicada el': publishedAt && { day: chileDay(publishedAt) },
@@ -73,18 +71,13 @@ export async function matrixSheets(
     'Valores de consecuencia': words('consequence'),
     Niveles: 'Probabilidad × consecuencia: 1 a 2 tolerable; 3 a 4 moderado; 6 a 8 importante; 9 a 16 intolerable',
   };
-  return [
+  return buildCompanySheets(scope, companyId, facts, [
     {
       name: 'Matriz IPER',
       columns: Object.fromEntries(columns),
       rows: rows.map((row) => columns.map(([, , cell]) => cell(row))),
     },
-    {
-      name: 'Datos',
-      columns: { Dato: 26, Detalle: 90 },
-      rows: Object.entries(facts).flatMap(([label, value]) => (value ? [[label, value]] : [])),
-    },
-  ];
+  ]);
 }
 
 export async function exportMatrix(

@@ -2,7 +2,13 @@ import type { Day } from '@treile/domain';
 import type { Tone } from '../pdf/theme';
 
 /** Text is always written as text, never as a formula. */
-export type SheetCell = string | number | null | { day: Day } | { text: string; tone: Tone };
+export type SheetCell =
+  | string
+  | number
+  | null
+  | { day: Day }
+  | { number: number; format: '#,##0' | '#,##0.00' }
+  | { text: string; tone: Tone };
 
 /** One header row and its data. Plain values, since it crosses to a worker thread. */
 export interface SheetSpec {
@@ -11,4 +17,6 @@ export interface SheetSpec {
   /** Title to width in characters. */
   columns: Record<string, number>;
   rows: SheetCell[][];
+  /** Plain text at the top of each printed page. */
+  pageHeader?: string;
 }

@@ -1,11 +1,12 @@
+import { printedPageHeaderFooter } from 'write-excel-file/features';
 import writeExcelFile, { type Cell, type CellObject } from 'write-excel-file/node';
 import * as markup from 'write-excel-file/utility';
 import { ink, tones } from '../pdf/theme';
 import type { SheetCell, SheetSpec } from './sheet';
 
 /** A literal, not a spread: the library reads dozens of keys from each cell, and is twice as fast when they share one shape. */
-function plain(value?: string | number | Date): CellObject {
-  return { value, wrap: true, alignVertical: 'top', borderStyle: 'thin', borderColor: ink.border };
+function plain(value: string | number | Date): CellObject {
+  return { value, wrap: true, alignVertical: 'top' };
 }
 
 const header = {
@@ -17,14 +18,15 @@ const header = {
 } as const;
 
 function toCell(value: SheetCell): Cell {
-  if (value === null || value === '') return plain();
+  if (value === null || value === '') return null;
   if (typeof value !== 'object') return plain(value);
-  if ('day' in value) return { ...plain(new Date(value.day)), format: 'dd-mm-yyyy' };
+  if ('day' in value) return { ...plain(new Date(value.day)), format: 'dd-mm-yyyy', align: 'left' };
+  if ('number' in value) return { ...plain(value.number), format: value.format };
   const { color, fill } = tones[value.tone];
   return { ...plain(value.text), fontWeight: 'bold', textColor: color, backgroundColor: fill };
 }
 
-/** Prints each sheet one page wide, with its header row on every page. */
+/** Prints each sheet one page wide, with gridlines and its header row on every page. */
 function fitToPrint(sheets: SheetSpec[]): {
   files: { transform: Record<string, { transform: (xml: string) => string }> };
 } {
@@ -33,11 +35,15 @@ function fitToPrint(sheets: SheetSpec[]): {
     const fitted = setup
       ? markup.replaceElement(xml, setup, '<pageSetup paperSize="1" orientation="landscape" fitToHeight="0"/>')
       : xml;
-    return markup.insertElementMarkupAccordingToOrderOfSiblings(
+    return ['<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>', '<printOptions gridLines="1"/>'].reduce(
+      (sheetXml, element) =>
+        markup.insertElementMarkupAccordingToOrderOfSiblings(
+          sheetXml,
+          'xl/worksheets/sheet{id}.xml',
+          'worksheet',
+          element,
+        ),
       fitted,
-      'xl/worksheets/sheet{id}.xml',
-      'worksheet',
-      '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>',
     );
   };
   const titles = sheets
@@ -67,7 +73,7 @@ function fitToPrint(sheets: SheetSpec[]): {
 }
 
 export function writeWorkbook(sheets: SheetSpec[]): Promise<Buffer> {
-  const laidOut = sheets.map(({ name, columns, rows }) => ({
+  const laidOut = sheets.map(({ name, columns, rows, pageHeader = '' }) => ({
     sheet: name,
     data: [
       Object.keys(columns).map((value): Cell => ({ ...plain(value), ...header })),
@@ -77,6 +83,13 @@ export function writeWorkbook(sheets: SheetSpec[]): Promise<Buffer> {
     stickyRowsCount: 1,
     autoFilter: { from: { row: 1, column: 1 }, to: { row: rows.length + 1, column: Object.keys(columns).length } },
     orientation: 'landscape' as const,
+    // A single ampersand starts a formatting code.
+    printedPageHeader: { left: pageHeader.replaceAll('&', '&&') },
+    printedPageFooter: { left: '&A', right: 'Página &P de &N' },
   }));
-  return writeExcelFile(laidOut, { fontFamily: 'Calibri', fontSize: 10, features: [fitToPrint(sheets)] }).toBuffer();
+  return writeExcelFile(laidOut, {
+    fontFamily: 'Calibri',
+    fontSize: 10,
+    features: [fitToPrint(sheets), printedPageHeaderFooter],
+  }).toBuffer();
 }
