@@ -96,6 +96,11 @@ a {
   border: 1px solid var(--border);
   background: var(--surface);
 }
+.notice a {
+  display: block;
+  margin-bottom: -12px;
+  color: inherit;
+}
 .good {
   background: var(--good-fill);
   color: var(--good);
@@ -116,6 +121,13 @@ dt,
 }
 .error {
   color: var(--bad);
+}
+.card > dd {
+  margin-top: 0;
+}
+.row + .row {
+  padding-top: 12px;
+  border-top: 1px solid var(--border);
 }
 dd + dt {
   margin-top: 12px;
@@ -144,8 +156,22 @@ input {
   background: var(--surface);
   color: inherit;
 }
-.card > label + input {
+.card label + input,
+.card input + .error,
+.card canvas {
   margin-top: 4px;
+}
+::placeholder {
+  color: var(--muted);
+}
+::file-selector-button {
+  margin-right: 12px;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: var(--primary);
+  font: inherit;
+  font-weight: 600;
 }
 input[aria-invalid] {
   border-color: var(--bad);
