@@ -1,8 +1,7 @@
-import { createHash } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { pdfImageCount, pdfPages, pdfText, verifySeal } from '../../../test/support/pdf';
-import { makePhoto } from '../../../test/support/photos';
+import { makePhoto, makeSignature } from '../../../test/support/photos';
 import {
   answerAudit,
   createAnsweredAudit,
@@ -13,6 +12,7 @@ import {
   waitForSeal,
   type ReadAudit,
 } from '../../../test/support/records';
+import { sha256 } from '../src/services/hash';
 import { describeDevice } from '../src/services/signing/describeDevice';
 import { useServer } from './useServer';
 
@@ -63,10 +63,12 @@ describe('the audit report', () => {
     for (const phrase of [
       ...['Planta Temuco', 'Bodega 2', 'Cumplimiento 50 %', 'Hallazgos (1)', 'Alta Ana Muñoz 14 mar 2031'],
       ...['Detalle', 'Observación: Sin señalética; ruido ≥ 85 dB ✓', 'Foto 2 · Ítem 2', 'El extintor 3'],
+      ...photos.map((photo, index) => `Foto ${index + 1} ${sha256(photo)}`),
       ...['Firma electrónica simple', 'Ana Muñoz RUT 11.111.111-1 Responsable de la auditoría'],
       ...['Hora del dispositivo: 7 ene 2025, 14:05', 'Hora del servidor', '127.0.0.1', 'Chrome 131 en Android'],
-      ...[`${server.url}/verify/${proof.code}`, proof.contentHash],
-      ...photos.map((photo, index) => `Foto ${index + 1} ${createHash('sha256').update(photo).digest('hex')}`),
+      `SHA-256 de la firma: ${sha256(await makeSignature())}`,
+      `${server.url}/verify/${proof.code}`,
+      proof.contentHash,
     ]) {
       expect(rest).toContain(phrase);
       rest = rest.slice(rest.indexOf(phrase));
@@ -82,6 +84,11 @@ describe('the audit report', () => {
     const pageCount = (await pdfPages(pdf)).length;
     expect((await pdfText(pdf)).split(`${name} RUT ${company.rut}`)).toHaveLength(pageCount + 1);
     expect(await pdfImageCount(pdf)).toBe(pageCount + 1);
+  });
+
+  it('fits a one-item audit and its evidence on one page', async () => {
+    const pdf = await sealedPdf(await createAnsweredAudit(server.admin, { results: ['complies'] }));
+    expect(await pdfPages(pdf)).toHaveLength(1);
   });
 
   it('gives no percentage when nothing applies', async () => {

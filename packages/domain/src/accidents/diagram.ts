@@ -30,18 +30,30 @@ type Link = [effectId: string, causeId: string];
 export const diagramSizes = { box: 184, padding: 10, font: 13, line: 17, label: 66, labelFont: 11 } as const;
 
 const { box: BOX, padding: PADDING, line: LINE, label: LABEL } = diagramSizes;
-const COLUMN_GAP = LABEL + 40;
-/** In lower-case letters, with room to spare, since each renderer wraps the text itself. */
+/** Lower-case letters in a line of a default box, with room to spare, since each renderer wraps the text itself. */
 const LINE_ROOM = 22;
 
-function lineCount(text: string): number {
+export interface TreeMetrics {
+  boxWidth: number;
+  /** When omitted, each box is as tall as its text. */
+  boxHeight?: number;
+  /** The part of `columnGap` that holds a connector's label. */
+  labelWidth: number;
+  columnGap: number;
+  rowGap: number;
+}
+
+const screenMetrics: TreeMetrics = { boxWidth: BOX, labelWidth: LABEL, columnGap: LABEL + 40, rowGap: 16 };
+
+function countLines(text: string, boxWidth: number): number {
+  const lineLength = (LINE_ROOM * (boxWidth - 2 * PADDING)) / (BOX - 2 * PADDING);
   let lines = 0;
   for (const paragraph of text.split('\n')) {
     let used = Infinity;
     for (const word of paragraph.split(' ')) {
       const length = word.length + 0.45 * word.replace(/[^\p{Lu}\dmw]/gu, '').length;
-      const fits = used + 1 + length <= LINE_ROOM;
-      if (!fits) lines += Math.max(1, Math.ceil(length / LINE_ROOM));
+      const fits = used + 1 + length <= lineLength;
+      if (!fits) lines += Math.max(1, Math.ceil(length / lineLength));
       used = fits ? used + 1 + length : length;
     }
   }
@@ -52,13 +64,13 @@ const linksIn = (nodes: CauseNode[]): Link[] =>
   nodes.flatMap((node) => effectsOf(node).map((id): Link => [id, node.id]));
 
 /** Level beside each box and past each column that it skips; it climbs or falls only between columns. */
-function connector(centres: Point[]): Diagram['connectors'][number] {
+function routeConnector(centres: Point[], { boxWidth, labelWidth }: TreeMetrics): Diagram['connectors'][number] {
   const points = centres
     .flatMap(({ x, y }) => [
-      { x: x - BOX / 2 - LABEL, y },
-      { x: x - BOX / 2, y },
-      { x: x + BOX / 2, y },
-      { x: x + BOX / 2 + 12, y },
+      { x: x - boxWidth / 2 - labelWidth, y },
+      { x: x - boxWidth / 2, y },
+      { x: x + boxWidth / 2, y },
+      { x: x + boxWidth / 2 + 12, y },
     ])
     .slice(2, -2);
   const [{ x, y }] = points as [Point];
@@ -72,20 +84,20 @@ function connector(centres: Point[]): Diagram['connectors'][number] {
   };
 }
 
-/** Places a cause tree from left to right, effects first. `part` narrows it to some of its links. */
-export function layOutTree(nodes: CauseNode[], part?: { ids: Set<string>; links: Link[] }): Diagram {
-  const drawn = nodes.filter(({ id }) => part?.ids.has(id) ?? true);
-  const links = part?.links ?? linksIn(nodes).filter(([effectId]) => nodeNumber(nodes, effectId) > 0);
-  if (drawn.length === 0) return { width: 0, height: 0, boxes: [], connectors: [] };
+/** Places a cause tree from left to right, effects first. */
+export function layOutTree(nodes: CauseNode[], metrics = screenMetrics): Diagram {
+  if (nodes.length === 0) return { width: 0, height: 0, boxes: [], connectors: [] };
+  const { boxWidth, boxHeight, columnGap, rowGap } = metrics;
+  const links = linksIn(nodes).filter(([effectId]) => nodeNumber(nodes, effectId) > 0);
   const graph = new graphlib.Graph().setGraph({
     rankdir: 'LR',
-    ranksep: COLUMN_GAP,
-    nodesep: 16,
+    ranksep: columnGap,
+    nodesep: rowGap,
     marginx: 2,
     marginy: 2,
   });
-  for (const { id, text } of drawn)
-    graph.setNode(id, { width: BOX, height: 2 * PADDING + (1 + lineCount(text)) * LINE });
+  for (const { id, text } of nodes)
+    graph.setNode(id, { width: boxWidth, height: boxHeight ?? 2 * PADDING + (1 + countLines(text, boxWidth)) * LINE });
   for (const [effectId, causeId] of links) graph.setEdge(effectId, causeId, {});
   layout(graph);
 
@@ -94,39 +106,16 @@ export function layOutTree(nodes: CauseNode[], part?: { ids: Set<string>; links:
   return {
     width,
     height,
-    boxes: drawn.map((node) => {
+    boxes: nodes.map((node) => {
       const { x, y, height: tall } = centreOf(node.id);
       const heading = `${nodeNumber(nodes, node.id)} · ${nodeKindLabels[node.kind]}`;
       const label = links.some(([, causeId]) => causeId === node.id) ? connectorLabel(nodes, node) : '';
-      return { node, heading, label, x: x - BOX / 2, y: y - tall / 2, width: BOX, height: tall };
+      return { node, heading, label, x: x - boxWidth / 2, y: y - tall / 2, width: boxWidth, height: tall };
     }),
     connectors: links.map(([effectId, causeId]) => {
       const bends: Point[] = graph.edge(effectId, causeId).points.slice(1, -1);
-      return connector([centreOf(effectId), ...bends.filter((_bend, index) => index % 2 === 1), centreOf(causeId)]);
+      const centres = [centreOf(effectId), ...bends.filter((_bend, index) => index % 2 === 1), centreOf(causeId)];
+      return routeConnector(centres, metrics);
     }),
   };
-}
-
-/** The same drawing in parts that each fit `room`. Every link is in one part, and a node may be in several. */
-export function layOutInParts(nodes: CauseNode[], room: Extent): Diagram[] {
-  const waiting = new Set(linksIn(nodes));
-  const parts: Diagram[] = [];
-  const drawFrom = (startId: string): Set<string> => {
-    const part = { ids: new Set([startId]), links: [] as Link[] };
-    for (const id of part.ids) {
-      for (const link of [...waiting].filter(([effectId]) => effectId === id)) {
-        const grown = layOutTree(nodes, { ids: new Set([...part.ids, link[1]]), links: [...part.links, link] });
-        if (part.links.length > 0 && (grown.width > room.width || grown.height > room.height)) continue;
-        part.ids.add(link[1]);
-        part.links.push(link);
-        waiting.delete(link);
-      }
-    }
-    parts.push(layOutTree(nodes, part));
-    return part.ids;
-  };
-  const reached = new Set(nodes.filter((node) => effectsOf(node).length === 0).flatMap(({ id }) => [...drawFrom(id)]));
-  for (const id of reached)
-    while ([...waiting].some(([effectId]) => effectId === id)) drawFrom(id).forEach((drawnId) => reached.add(drawnId));
-  return parts;
 }

@@ -2,32 +2,34 @@ import {
   accidentKindLabels,
   claimName,
   criterionLabels,
-  formatDay,
+  dotted,
   formatInstant,
   formatNumber,
   mustStopAndNotify,
   nodeNumber,
   OIRL_TITLE,
   partyName,
-  severityLabels,
-  urgentStepLabels,
   type AccidentFacts,
   type SignedContent,
   type UrgentStep,
 } from '@treile/domain';
 import type { Content } from 'pdfmake/interfaces';
+import { assignmentColumns, buildAssignmentCells } from '../../services/pdf/assignment';
 import * as block from '../../services/pdf/blocks';
-import { textTable } from '../../services/pdf/table';
+import { table, textTable } from '../../services/pdf/table';
 import type { Signable } from '../../services/signing/signable';
 import { treeFigure } from './treeFigure';
 
 type Report = SignedContent<AccidentFacts>;
 
-function listing(heading: string, titles: string[], rows: string[][], none: string): Content {
-  return rows.length > 0
-    ? textTable(block.sectionHeading(heading), [titles, ...rows])
-    : block.together(block.sectionHeading(heading), none);
-}
+/** The app words these steps as orders. The report records them as events. */
+const stepNames: Record<UrgentStep, string> = {
+  stopped: 'Suspensión de la faena afectada',
+  evacuated: 'Evacuación del lugar permitida',
+  toldLabourOffice: 'Aviso a la Inspección del Trabajo',
+  toldHealthOffice: 'Aviso a la SEREMI de Salud',
+  resumed: 'Reanudación de la faena, tras su verificación',
+};
 
 function particulars(content: Report): Content {
   const { kind, workerId, siteId, occurredAt, fatal, criteria, diatFolio, lostDays, chargedDays } = content.facts;
@@ -46,35 +48,50 @@ function particulars(content: Report): Content {
 }
 
 function urgentSteps({ steps }: AccidentFacts): Content {
-  const rows = Object.entries(urgentStepLabels).map(([step, label]) => {
+  const rows = Object.entries(stepNames).map(([step, label]) => {
     const doneAt = steps[step as UrgentStep];
     return [label, doneAt ? formatInstant(doneAt) : 'Sin registrar'];
   });
-  return textTable(block.sectionHeading('Suspensión y avisos'), [['Paso', 'Hecho'], ...rows]);
+  return textTable(block.sectionHeading('Suspensión y avisos'), [['Paso', 'Fecha y hora'], ...rows]);
 }
 
-function conclusions(content: Report): Content[] {
+function listRootCauses({ nodes }: AccidentFacts): Content {
+  return table({
+    heading: block.sectionHeading('Causas raíz'),
+    columns: [{ label: 'Hecho N.º', width: 42 }, { label: 'Causa' }],
+    rows: nodes.filter(({ kind }) => kind === 'root').map(({ id, text }) => [String(nodeNumber(nodes, id)), text]),
+    emptyText: 'Ningún hecho se marcó como causa raíz.',
+  });
+}
+
+function listActions(content: Report): Content {
   const { nodes, actions } = content.facts;
-  return [
-    listing(
-      'Causas raíz',
-      ['Hecho', 'Causa'],
-      nodes.filter(({ kind }) => kind === 'root').map(({ id, text }) => [String(nodeNumber(nodes, id)), text]),
-      'Ningún hecho se marcó como causa raíz.',
-    ),
-    listing(
-      'Medidas correctivas',
-      ['Medida', 'Hecho', 'Gravedad', 'Responsable', 'Plazo'],
-      actions.map(({ description, causeNodeId, severity, ownerId, dueDate }) => [
-        description,
-        String(nodeNumber(nodes, causeNodeId) || '—'),
-        severityLabels[severity],
-        partyName(content, ownerId),
-        formatDay(dueDate),
-      ]),
-      'No se definieron medidas correctivas.',
-    ),
-  ];
+  return table({
+    heading: block.sectionHeading('Medidas correctivas'),
+    columns: [{ label: 'Medida' }, { label: 'Hecho N.º', width: 42 }, ...assignmentColumns],
+    rows: actions.map((action) => [
+      action.description,
+      String(nodeNumber(nodes, action.causeNodeId) || '—'),
+      ...buildAssignmentCells(content, action),
+    ]),
+    emptyText: 'No se definieron medidas correctivas.',
+  });
+}
+
+function listStatements({ statements }: AccidentFacts): Content {
+  return table({
+    heading: block.sectionHeading('Declaraciones de testigos'),
+    columns: [{}],
+    rows: statements.flatMap(({ name, text, signed }) => {
+      // One row per paragraph, so that a page may break inside a long statement.
+      const [firstParagraph = '', ...paragraphs] = text.split(/\n\s*\n/);
+      return [
+        [[block.strong(dotted(name, signed ? 'Firmada aparte' : 'Sin firmar')), firstParagraph]],
+        ...paragraphs.map((paragraph) => ({ continued: [paragraph] })),
+      ];
+    }),
+    emptyText: 'No se tomaron declaraciones.',
+  });
 }
 
 export const oirlReport: Signable<AccidentFacts> = {
@@ -93,18 +110,11 @@ export const oirlReport: Signable<AccidentFacts> = {
         facts.photoKeys.map((key, index) => ({ key, caption: `Foto ${index + 1}` })),
         images,
       ),
-      ...conclusions(content),
-      mustStopAndNotify(facts) ? urgentSteps(facts) : [],
+      ...(mustStopAndNotify(facts) ? [urgentSteps(facts)] : []),
+      listRootCauses(facts),
+      listActions(content),
       ...treeFigure(facts.nodes),
-      listing(
-        'Declaraciones',
-        ['Testigo', 'Relato'],
-        facts.statements.map(({ name, text, signed }) => [
-          `${name}\n${signed ? 'Firmada aparte' : 'Sin firmar'}`,
-          text,
-        ]),
-        'No se tomaron declaraciones.',
-      ),
+      listStatements(facts),
     ];
   },
 };

@@ -1,81 +1,136 @@
 import {
+  connectorLabel,
   diagramSizes,
-  layOutInParts,
+  effectsOf,
+  layOutTree,
+  nodeKindLabels,
+  nodeNumber,
   type CauseNode,
   type Diagram,
   type DiagramBox,
   type NodeKind,
   type Point,
+  type TreeMetrics,
 } from '@treile/domain';
 import type { CanvasElement, Content } from 'pdfmake/interfaces';
 import * as block from '../../services/pdf/blocks';
+import { table } from '../../services/pdf/table';
 import { BODY_WIDTH, ink, tones } from '../../services/pdf/theme';
 
-/** Points to a pixel. It never shrinks: a tree that does not fit a page goes on in parts. */
-const SCALE = 0.67;
-const TALLEST = 560;
+const HEADING = 'Árbol de causas';
+const LEGEND =
+  'Cada flecha va de la causa a su efecto. Borde redondo: hecho ocasional. Recto: permanente. Grueso: causa raíz.';
+const MAX_HEIGHT = 560;
 
 const fills: Record<NodeKind, string> = { fact: 'white', cause: tones.yellow.fill, root: tones.red.fill };
-const scaled = ({ x, y }: Point): Point => ({ x: x * SCALE, y: y * SCALE });
 
-function shapes({ boxes, connectors }: Diagram): CanvasElement[] {
+interface FigureStyle {
+  metrics: TreeMetrics;
+  /** Points per layout unit. Below `minScale` the text is too small to read. */
+  minScale: number;
+  maxScale: number;
+  drawText: (box: DiagramBox, scale: number, number: number) => Content[];
+}
+
+const scalePoint = ({ x, y }: Point, scale: number): Point => ({ x: x * scale, y: y * scale });
+
+function positionText(origin: Point, width: number, scale: number, stack: Content[]): Content {
+  return { relativePosition: scalePoint(origin, scale), columns: [{ width: width * scale, stack, lineHeight: 1.05 }] };
+}
+
+const fullTextStyle: FigureStyle = {
+  metrics: { boxWidth: 150, labelWidth: diagramSizes.label, columnGap: diagramSizes.label + 24, rowGap: 12 },
+  minScale: 0.58,
+  maxScale: 0.67,
+  drawText({ node, heading, label, x, y, width, height }, scale) {
+    const { padding, font, labelFont, label: labelWidth } = diagramSizes;
+    const caption = { fontSize: labelFont * scale, color: ink.muted };
+    return [
+      positionText({ x: x + padding, y: y + padding }, width - 2 * padding, scale, [
+        { ...caption, text: heading, bold: true, marginBottom: 2 },
+        { text: node.text, fontSize: font * scale },
+      ]),
+      positionText({ x: x - labelWidth, y: y + height / 2 + 3 }, labelWidth - 2, scale, [
+        { ...caption, text: label, alignment: 'center' },
+      ]),
+    ];
+  },
+};
+
+const numberedStyle: FigureStyle = {
+  metrics: { boxWidth: 20, boxHeight: 20, labelWidth: 6, columnGap: 40, rowGap: 5 },
+  minScale: 0.5,
+  maxScale: 1,
+  drawText: ({ x, y, width }, scale, number) => [
+    positionText({ x, y: y + 4.5 }, width, scale, [
+      { text: String(number), fontSize: 9 * scale, bold: true, alignment: 'center' },
+    ]),
+  ],
+};
+
+function drawShapes({ boxes, connectors }: Diagram, scale: number): CanvasElement[] {
+  const scalePoints = (points: Point[]): Point[] => points.map((point) => scalePoint(point, scale));
   return [
     ...connectors.flatMap(({ points, arrow }): CanvasElement[] => [
-      { type: 'polyline', points: points.map(scaled), lineColor: ink.muted, lineWidth: 0.75 },
-      { type: 'polyline', points: arrow.map(scaled), closePath: true, color: ink.muted },
+      { type: 'polyline', points: scalePoints(points), lineColor: ink.muted, lineWidth: 0.75 },
+      { type: 'polyline', points: scalePoints(arrow), closePath: true, color: ink.muted },
     ]),
     ...boxes.map(({ node, width, height, ...corner }): CanvasElement => ({
       type: 'rect',
-      ...scaled(corner),
-      w: width * SCALE,
-      h: height * SCALE,
-      r: node.permanent ? 0 : 12,
+      ...scalePoint(corner, scale),
+      w: width * scale,
+      h: height * scale,
+      r: node.permanent ? 0 : Math.min(18, height / 2) * scale,
       color: fills[node.kind],
-      lineColor: ink.muted,
-      lineWidth: 0.75,
+      lineColor: node.kind === 'root' ? tones.red.color : ink.muted,
+      lineWidth: node.kind === 'root' ? 1.5 : 0.75,
     })),
   ];
 }
 
-function words({ node, heading, label, x, y, width, height }: DiagramBox, note: string): Content[] {
-  const { padding, font, labelFont, label: labelWidth } = diagramSizes;
-  const placed = (at: Point, room: number, stack: Content[]): Content => ({
-    relativePosition: scaled(at),
-    columns: [{ width: room * SCALE, stack, lineHeight: 1.05 }],
-  });
-  return [
-    placed({ x: x + padding, y: y + padding }, width - 2 * padding, [
-      { text: [{ text: heading, bold: true }, note], fontSize: 7, color: ink.muted, marginBottom: 2 },
-      { text: node.text, fontSize: font * SCALE },
-    ]),
-    placed({ x: x - labelWidth, y: y + height / 2 + 3 }, labelWidth - 2, [
-      { text: label, fontSize: labelFont * SCALE, color: ink.muted, alignment: 'center' },
-    ]),
-  ];
+/** The whole tree on one page, or null if it would have to shrink below the style's `minScale`. */
+function drawTree(nodes: CauseNode[], { metrics, minScale, maxScale, drawText }: FigureStyle): Content | null {
+  const diagram = layOutTree(nodes, metrics);
+  const scale = Math.min(maxScale, BODY_WIDTH / diagram.width, MAX_HEIGHT / diagram.height);
+  if (scale < minScale) return null;
+  return block.together(
+    block.sectionHeading(HEADING),
+    { text: LEGEND, style: 'small', marginBottom: 8 },
+    { canvas: drawShapes(diagram, scale), relativePosition: { x: 0, y: 0 } },
+    ...diagram.boxes.flatMap((box) => drawText(box, scale, nodeNumber(nodes, box.node.id))),
+    // Positioned content takes no height, so an invisible line reserves it.
+    { canvas: [{ type: 'line', x1: 0, x2: 0, y1: 0, y2: diagram.height * scale, lineWidth: 0, lineColor: 'white' }] },
+  );
 }
 
-/** The cause tree as a drawing, with its heading. */
+function listNodes(heading: Content, nodes: CauseNode[]): Content {
+  return table({
+    heading,
+    dense: true,
+    columns: [
+      { label: 'N.º', width: 20 },
+      { label: 'Hecho' },
+      { label: 'Tipo', width: 50 },
+      { label: 'Causa de', width: 60 },
+    ],
+    rows: nodes.map((node) => {
+      const effectNumbers = effectsOf(node).map((id) => nodeNumber(nodes, id));
+      return [
+        block.strong(String(nodeNumber(nodes, node.id))),
+        node.text,
+        [nodeKindLabels[node.kind], block.small(node.permanent ? 'permanente' : 'ocasional')],
+        [effectNumbers.join(', ') || '—', block.small(connectorLabel(nodes, node))],
+      ];
+    }),
+  });
+}
+
+/** The cause tree with its heading. If its texts do not fit one page, it is drawn with numbers and a table lists them. */
 export function treeFigure(nodes: CauseNode[]): Content[] {
-  const parts = layOutInParts(nodes, { width: BODY_WIDTH / SCALE, height: TALLEST / SCALE });
-  const noteFor = ({ node }: DiagramBox, index: number): string => {
-    const next = parts.findIndex((part, later) => later > index && part.boxes.some((box) => box.node === node));
-    return next < 0 ? '' : ` → parte ${next + 1}`;
-  };
-  return parts.map((part, index) =>
-    block.together(
-      block.sectionHeading(
-        parts.length > 1 ? `Árbol de causas, parte ${index + 1} de ${parts.length}` : 'Árbol de causas',
-      ),
-      index === 0
-        ? {
-            text: 'Cada flecha va de la causa a su efecto. Esquinas redondas: hecho ocasional. Rectas: permanente.',
-            style: 'small',
-            marginBottom: 8,
-          }
-        : [],
-      { canvas: shapes(part), relativePosition: { x: 0, y: 0 } },
-      ...part.boxes.flatMap((box) => words(box, noteFor(box, index))),
-      { canvas: [{ type: 'line', x1: 0, x2: 0, y1: 0, y2: part.height * SCALE, lineWidth: 0, lineColor: 'white' }] },
-    ),
-  );
+  if (nodes.length === 0) return [];
+  const fullTextFigure = drawTree(nodes, fullTextStyle);
+  if (fullTextFigure) return [fullTextFigure];
+  const numberedFigure = drawTree(nodes, numberedStyle);
+  if (numberedFigure) return [numberedFigure, listNodes(block.subheading('Hechos del árbol'), nodes)];
+  return [listNodes(block.sectionHeading(HEADING), nodes)];
 }

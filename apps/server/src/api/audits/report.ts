@@ -1,14 +1,13 @@
 import {
+  abridge,
   auditTypeLabels,
   counted,
   dotted,
-  formatDay,
   formatInstant,
   formatNumber,
   formatPercent,
   partyName,
   resultLabels,
-  severityLabels,
   tallyAnswers,
   type AnsweredItem,
   type AuditContent,
@@ -16,10 +15,11 @@ import {
   type Result,
 } from '@treile/domain';
 import type { Content } from 'pdfmake/interfaces';
+import { assignmentColumns, buildAssignmentCells } from '../../services/pdf/assignment';
 import * as block from '../../services/pdf/blocks';
 import type { ReportImages } from '../../services/pdf/request';
 import { table, type TableColumn, type TableRow } from '../../services/pdf/table';
-import { BODY_WIDTH, severityTones, type Tone } from '../../services/pdf/theme';
+import { BODY_WIDTH, type Tone } from '../../services/pdf/theme';
 import type { Signable } from '../../services/signing/signable';
 
 type NumberedItem = AnsweredItem & { number: number; firstPhoto: number };
@@ -34,6 +34,7 @@ const resultTones: Record<Result, Tone> = { complies: 'green', fails: 'red', na:
 
 /** A longer note is printed once, in the detail, so that the findings can be read at a glance. */
 const BRIEF_NOTE = 600;
+const BRIEF_REQUIREMENT = 200;
 
 /** Photos start under the requirement and run on under its result. */
 const PHOTO_ROOM = BODY_WIDTH - 48;
@@ -110,24 +111,18 @@ function findingsList(content: AuditContent, items: NumberedItem[]): Content {
     return [
       [
         block.strong(String(number)),
-        observed ? [observed, block.small(`Requisito: ${text}`)] : block.labelled(resultLabels.fails, text),
-        block.chip(severityLabels[finding.severity], severityTones[finding.severity], 42),
-        partyName(content, finding.ownerId),
-        formatDay(finding.dueDate),
+        observed
+          ? [observed, block.small(`Requisito: ${abridge(text, BRIEF_REQUIREMENT)}`)]
+          : block.labelled(resultLabels.fails, text),
+        ...buildAssignmentCells(content, finding),
       ],
     ];
   });
-  if (rows.length === 0) return block.together(block.sectionHeading('Hallazgos'), 'No se levantaron hallazgos.');
   return table({
-    heading: block.sectionHeading(`Hallazgos (${formatNumber(rows.length)})`),
-    columns: [
-      itemColumn,
-      { label: 'Hallazgo' },
-      { label: 'Gravedad', width: 42 },
-      { label: 'Responsable', width: 88 },
-      { label: 'Plazo', width: 58 },
-    ],
+    heading: block.sectionHeading(rows.length > 0 ? `Hallazgos (${formatNumber(rows.length)})` : 'Hallazgos'),
+    columns: [itemColumn, { label: 'Hallazgo' }, ...assignmentColumns],
     rows,
+    emptyText: 'No se levantaron hallazgos.',
   });
 }
 

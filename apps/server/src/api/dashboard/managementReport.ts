@@ -87,7 +87,7 @@ function reportBody(dashboard: Dashboard, attention: AttentionGroup[]): Content[
     block.factsGrid({
       Período: formatPeriod(dashboard),
       Emitido: formatInstant(now()),
-      'Dotación promedio': formatNumber(dashboard.averageWorkers ?? 0),
+      'Dotación promedio': dashboard.averageWorkers ? formatNumber(dashboard.averageWorkers) : 'Sin registrar',
     }),
     block.figures(cards.slice(0, 4)),
     { stack: [block.figures(cards.slice(4))], marginTop: 2 },
@@ -96,9 +96,11 @@ function reportBody(dashboard: Dashboard, attention: AttentionGroup[]): Content[
       charts('accidents', 'auditCompliancePct'),
       charts('frequencyRate', 'severityRate'),
     ),
-    waiting.length > 0
-      ? textTable(block.sectionHeading('Requiere atención'), [['Asunto', 'Cantidad', 'Lo más urgente'], ...waiting])
-      : [],
+    textTable(
+      block.sectionHeading('Requiere atención'),
+      [['Asunto', 'Cantidad', 'Lo más urgente'], ...waiting],
+      'No hay asuntos pendientes.',
+    ),
     textTable(block.sectionHeading('De dónde sale cada cifra'), [
       ['Indicador', 'Fórmula', 'Cálculo'],
       ...indicators.map(({ label, formula, working, value, detail }) => [

@@ -14,7 +14,7 @@ import type { ArchiveEntry } from '../../services/archives';
 import type { Scope } from '../../services/context';
 import * as block from '../../services/pdf/blocks';
 import { companyDocument } from '../../services/pdf/companyDocument';
-import { textTable } from '../../services/pdf/table';
+import { table, textTable } from '../../services/pdf/table';
 import { findOwned, groupBy } from '../../services/records';
 import { lookUpNames } from '../../services/signing/parties';
 import { archiveModule } from '../archives/archiveModule';
@@ -26,7 +26,6 @@ import { folderContents, madeFile, type FolderContents } from './folderContents'
 const TITLE = 'Carpeta de fiscalización';
 
 function indexBody(folder: ArchiveRow, person: string, { files, gaps }: FolderContents): Content[] {
-  const missingHeading = block.sectionHeading('Lo que falta');
   return [
     block.title(TITLE),
     block.factsGrid({
@@ -36,18 +35,19 @@ function indexBody(folder: ArchiveRow, person: string, { files, gaps }: FolderCo
       Archivos: formatNumber(files.length),
     }),
     block.small(`${NOT_A_RULING} Bajo cada archivo va su huella SHA-256.`),
-    ...[...groupBy(files, ({ name }) => dirname(name))].flatMap(([section, own]) =>
-      own.map((file, index) =>
-        block.together(index === 0 ? block.sectionHeading(section) : [], basename(file.name), {
-          text: file.sha256,
-          style: 'small',
-          marginBottom: 4,
-        }),
-      ),
+    ...[...groupBy(files, ({ name }) => dirname(name))].map(([section, sectionFiles]) =>
+      table({
+        heading: block.sectionHeading(section),
+        dense: true,
+        columns: [{}],
+        rows: sectionFiles.map(({ name, sha256 }) => [[basename(name), block.small(sha256)]]),
+      }),
     ),
-    gaps.length > 0
-      ? textTable(missingHeading, [['Materia', 'Situación'], ...gaps])
-      : block.together(missingHeading, 'Los registros no muestran faltas.'),
+    textTable(
+      block.sectionHeading('Lo que falta'),
+      [['Materia', 'Situación'], ...gaps],
+      'No se detectaron registros faltantes.',
+    ),
   ];
 }
 

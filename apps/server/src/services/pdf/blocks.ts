@@ -3,6 +3,9 @@ import type { ReportImages } from './request';
 import { BODY_WIDTH, ink, tones, type Tone } from './theme';
 
 const GAP = 8;
+/** Lengths in characters above which a title is set smaller and a fact takes a whole row. */
+const LONG_TITLE = 100;
+const LONG_FACT = 70;
 
 function inRowsOf<Item>(size: number, items: Item[]): Item[][] {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, row) => items.slice(row * size, (row + 1) * size));
@@ -18,10 +21,9 @@ function backdrop(w: number, h: number, r: number, color: string): Content {
 }
 
 export function title(text: string): Content {
-  return { text, fontSize: 18, bold: true, marginBottom: 10 };
+  return { text, fontSize: text.length > LONG_TITLE ? 14 : 18, bold: true, marginBottom: 10 };
 }
 
-/** Hand it to `table` or `together`, so that it never ends a page. */
 export function sectionHeading(text: string): Content {
   return { text, style: 'heading', margin: [0, 16, 0, 6] };
 }
@@ -47,12 +49,21 @@ export function labelled(label: string, value: string): Content {
   return { text: [{ text: `${label}: `, color: ink.muted }, value] };
 }
 
-/** Labels above their values, three across. Facts with no value are left out. */
+/** Labels above their values, three across. A long value takes a whole row. Facts with no value are left out. */
 export function factsGrid(facts: Record<string, string | false | null | undefined>): Content {
-  const cells = Object.entries(facts).flatMap(([label, value]) =>
-    value ? [{ width: share(BODY_WIDTH, 3), stack: [small(label), value] }] : [],
-  );
-  return inRowsOf(3, cells).map((columns) => ({ columns, columnGap: GAP, marginBottom: 6, unbreakable: true }));
+  const rows: { width: number; stack: Content[] }[][] = [];
+  let freeColumns = 0;
+  for (const [label, value] of Object.entries(facts)) {
+    if (!value) continue;
+    const isLong = value.length > LONG_FACT;
+    if (isLong || freeColumns === 0) {
+      rows.push([]);
+      freeColumns = isLong ? 1 : 3;
+    }
+    rows.at(-1)?.push({ width: isLong ? BODY_WIDTH : share(BODY_WIDTH, 3), stack: [small(label), value] });
+    freeColumns -= 1;
+  }
+  return rows.map((columns) => ({ columns, columnGap: GAP, marginBottom: 6, unbreakable: true }));
 }
 
 export interface Figure {

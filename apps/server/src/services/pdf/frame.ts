@@ -1,11 +1,12 @@
 import type { CanvasElement, Content, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { BIRD_PATH } from '../logo';
+import { textWidth } from './fonts';
+import { paginate } from './pagination';
 import { printable } from './printable';
 import type { Letterhead, PdfRequest, ReportImages } from './request';
 import { BODY_WIDTH, bodyStyle, ink, SIDE_MARGIN, styles } from './theme';
 
 const LOGO_BOX = { width: 96, height: 32 };
-const REFERENCE_WIDTH = 170;
 const GAP = 10;
 
 function companyLogo(key: string | null, images: ReportImages): { image: string; width: number }[] {
@@ -17,7 +18,9 @@ function companyLogo(key: string | null, images: ReportImages): { image: string;
 function header({ letterhead, images }: PdfRequest): Content {
   const { title, companyName, companyRut, logoKey, reference } = letterhead;
   const logo = companyLogo(logoKey, images);
-  const width = logo.reduce((rest, image) => rest - image.width - GAP, BODY_WIDTH - REFERENCE_WIDTH - GAP);
+  const referenceWidth =
+    Math.max(...[title, reference].map((text) => textWidth(text, { ...bodyStyle, bold: true }))) + GAP;
+  const width = logo.reduce((rest, image) => rest - image.width - GAP, BODY_WIDTH - referenceWidth - GAP);
   // A long name shrinks to keep the same area, so that even the longest fits above the body.
   const fontSize = Math.min(10.5, 80 / Math.sqrt(companyName.length));
   return {
@@ -33,7 +36,7 @@ function header({ letterhead, images }: PdfRequest): Content {
         ],
       },
       {
-        width: REFERENCE_WIDTH,
+        width: referenceWidth,
         alignment: 'right',
         stack: [
           { text: title, bold: true, marginTop: 2 },
@@ -89,6 +92,6 @@ export function framed(request: PdfRequest): TDocumentDefinitions {
     images: Object.fromEntries(Object.entries(images).map(([key, { path }]) => [key, path])),
     header: () => printable(header(request)),
     footer: (page, pageCount) => printable(footer(letterhead, page, pageCount)),
-    content: printable(body, BODY_WIDTH),
+    ...paginate(body.map((block) => printable(block, BODY_WIDTH))),
   };
 }

@@ -1,7 +1,12 @@
 import type { Alignment, Content, CustomTableLayout, TableCell } from 'pdfmake/interfaces';
+import { together } from './blocks';
+import { estimateLineCount, fitColumnWidths } from './columnWidths';
 import { BODY_WIDTH, ink } from './theme';
 
-const CELL_PADDING = 6;
+export const CELL_PADDING = 6;
+/** Moving a taller row whole would leave much of a page empty. */
+const MAX_UNSPLIT_LINES = 16;
+const MAX_ROOMY_ROWS = 6;
 
 function ruled(verticalPadding: number): CustomTableLayout {
   return {
@@ -35,6 +40,10 @@ export interface TableSpec {
   columns: TableColumn[];
   rows: TableRow[];
   dense?: boolean;
+  /** Lets a page break fall inside a row. */
+  splitRows?: boolean;
+  /** Printed under the heading, in place of a table with no rows. */
+  emptyText?: string;
 }
 
 /** The room inside each column. Widths are always fixed, so that no text can push a table off the page. */
@@ -44,8 +53,9 @@ function columnWidths(columns: TableColumn[]): number[] {
   return columns.map(({ width }) => width ?? (BODY_WIDTH - taken) / sharing);
 }
 
-/** A row stays on one page, unless it is taller than a page. */
-export function table({ heading, columns, rows, dense }: TableSpec): Content {
+/** By default a row stays on one page, unless it is taller than a page. */
+export function table({ heading, columns, rows, dense, splitRows, emptyText }: TableSpec): Content {
+  if (rows.length === 0 && emptyText) return together(heading ?? [], emptyText);
   const header: TableCell[][] = [];
   if (heading) {
     const spanned = columns.slice(1).map(() => ({}));
@@ -76,26 +86,26 @@ export function table({ heading, columns, rows, dense }: TableSpec): Content {
       widths: columnWidths(columns),
       headerRows: header.length,
       keepWithHeaderRows: Math.min(header.length, body.length, 1),
-      dontBreakRows: true,
+      dontBreakRows: !splitRows,
       body: [...header, ...body],
     },
   };
 }
 
 /** Plain text under a row of titles. A column's width follows how much it has to say. */
-export function textTable(heading: Content, [titles = [], ...rows]: string[][]): Content {
-  const weights = titles.map((title, column) =>
-    Math.sqrt(
-      rows.reduce(
-        (longest, row) => Math.min(200, Math.max(longest, row[column]?.length ?? 0)),
-        Math.max(10, title.length),
-      ),
-    ),
+export function textTable(heading: Content, [titles = [], ...rows]: string[][], emptyText?: string): Content {
+  const widths = fitColumnWidths(
+    titles.map((title, index) => [title, ...rows.map((row) => row[index] ?? '')]),
+    BODY_WIDTH - titles.length * 2 * CELL_PADDING,
   );
-  const unit = (BODY_WIDTH - titles.length * 2 * CELL_PADDING) / weights.reduce((sum, weight) => sum + weight, 0);
+  const isTall = (row: string[]): boolean =>
+    widths.some((width, index) => estimateLineCount(row[index] ?? '', width) > MAX_UNSPLIT_LINES);
   return table({
     heading,
-    columns: titles.map((label, column) => ({ label, width: (weights[column] ?? 0) * unit })),
-    rows,
+    columns: titles.map((label, index) => ({ label, width: widths[index] })),
+    rows: rows.map((row) => row.map((cell) => cell || '—')),
+    dense: rows.length > MAX_ROOMY_ROWS,
+    splitRows: rows.some(isTall),
+    emptyText,
   });
 }
