@@ -21,7 +21,11 @@ async function createChannels(): Promise<void> {
 }
 
 export const notifications: Notifications = {
-  permission: async () => (await system.getPermissionsAsync()).status as NotificationPermission,
+  async permission() {
+    const { status, granted, canAskAgain } = await system.getPermissionsAsync();
+    // On Android 13 and later, `status` is already `denied` before the first request.
+    return !granted && canAskAgain ? 'undetermined' : (status as NotificationPermission);
+  },
   async ask() {
     await createChannels();
     await system.requestPermissionsAsync();

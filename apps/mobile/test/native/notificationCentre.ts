@@ -17,7 +17,12 @@ export class NotificationCentre {
   module(app: AppProcess) {
     return {
       ...app.bind({
-        getPermissionsAsync: async () => ({ status: this.status }),
+        getPermissionsAsync: async () => ({
+          // Android 13 and later report `denied` before the first request.
+          status: this.status === 'undetermined' && process.env.EXPO_OS === 'android' ? 'denied' : this.status,
+          granted: this.status === 'granted',
+          canAskAgain: this.status !== 'denied',
+        }),
         requestPermissionsAsync: async () => ({ status: (this.status = 'granted') }),
         setNotificationChannelAsync: async () => null,
         scheduleNotificationAsync: async (request: Request) => this.shown.push(request),
