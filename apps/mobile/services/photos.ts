@@ -6,6 +6,7 @@ import { useSession } from '@/stores/session';
 import { drafts } from './drafts';
 import { Failure } from './errors';
 import { holdFile } from './files';
+import { recordDismissal } from './presentation';
 import { toast } from './toast';
 
 export type PhotoSource = 'camera' | 'gallery';
@@ -44,6 +45,7 @@ export async function pickImages(source: PhotoSource, most: number, place?: Phot
           selectionLimit: most,
         });
   const { assets } = await picking.catch(failAsUnreadable);
+  recordDismissal('picker');
   // The gallery covered the message as it opened.
   if (denied) toast.info(NO_CAMERA);
   return assets?.map((asset) => asset.uri) ?? [];

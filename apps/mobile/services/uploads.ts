@@ -2,6 +2,7 @@ import { FILE_TOO_LARGE, limits } from '@treile/domain';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Failure } from './errors';
 import { uploadFile } from './files';
+import { recordDismissal } from './presentation';
 
 export interface PickedFile {
   name: string;
@@ -11,6 +12,7 @@ export interface PickedFile {
 
 export async function pickFiles({ multiple }: { multiple: boolean }): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ multiple, base64: false });
+  recordDismissal('picker');
   return (assets ?? []).map(({ uri, name, size = 0, file }) => ({
     name,
     async upload(onProgress) {

@@ -52,6 +52,7 @@ test('an audit answered and signed with no signal arrives whole, and its sealed 
 
   fireEvent.press(await screen.findByLabelText('Auditorías'));
   await press('Nueva auditoría');
+  await screen.findByText('Comenzar');
   await select('Tipo', 'Personalizada');
   await press('Comenzar');
   for (const [index, result] of [fails, fails, na, na, ...Array(6).fill(complies)].entries())

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Brand } from '@/components/shell/Brand';
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Column';
+import { KeyboardAvoider } from '@/components/ui/KeyboardAvoider';
 import { FORM_WIDTH } from '@/constants/Layout';
 import { useColors, useDesktop } from '@/hooks/appearance';
 import { PromisePanel } from './PromisePanel';
@@ -18,7 +19,7 @@ export function AuthPage({ title, intro, children }: AuthPageProps): ReactElemen
   return (
     <SafeAreaView style={[styles.page, { backgroundColor: useColors().background }]}>
       {useDesktop() && <PromisePanel />}
-      <KeyboardAvoidingView role="main" behavior="padding" style={styles.fill}>
+      <KeyboardAvoider role="main" style={styles.fill}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
           <Column gap={16} style={styles.form}>
             <Brand size={44} />
@@ -31,7 +32,7 @@ export function AuthPage({ title, intro, children }: AuthPageProps): ReactElemen
             {children}
           </Column>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </SafeAreaView>
   );
 }

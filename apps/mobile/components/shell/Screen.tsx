@@ -1,8 +1,9 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { Href } from 'expo-router';
 import Head from 'expo-router/head';
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type Actions } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -36,10 +37,12 @@ export function Screen({ children, ...heading }: ScreenProps): ReactElement {
   const { bottom, left, right } = useSafeAreaInsets();
   // In a browser the tabs behind stay in the page, where the keyboard would reach them.
   const behind = !useIsFocused() && Platform.OS === 'web';
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined && !desktop;
+  const hasFootBar = !desktop && Boolean(parent) && [primary, ...actions].some(Boolean);
+  const bottomInset = { marginBottom: hasTabBar || hasFootBar ? 0 : bottom };
   return (
-    <KeyboardAvoidingView
+    <View
       role="main"
-      behavior="padding"
       style={[
         styles.fill,
         behind && styles.hidden,
@@ -52,14 +55,14 @@ export function Screen({ children, ...heading }: ScreenProps): ReactElement {
         </Head>
       )}
       {desktop ? <DesktopHeading {...heading} /> : <PhoneHeading {...heading} />}
-      <View style={styles.fill}>{children}</View>
-      {!desktop && !parent && primary && <Button {...primary} style={styles.floating} />}
-      {!desktop && parent && (primary || actions.some(Boolean)) && (
+      <View style={[styles.fill, bottomInset]}>{children}</View>
+      {!desktop && !parent && primary && <Button {...primary} style={[styles.floating, bottomInset]} />}
+      {hasFootBar && (
         <View style={[styles.foot, { paddingBottom: bottom + 12, backgroundColor: surface, borderColor: border }]}>
           <ButtonRow actions={actions} primary={primary} />
         </View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

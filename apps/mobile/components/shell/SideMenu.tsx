@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useModules } from '@/hooks/account';
 import { useColors } from '@/hooks/appearance';
 import { Brand } from './Brand';
@@ -7,8 +8,11 @@ import { ModuleMenu } from './ModuleMenu';
 
 export function SideMenu(): ReactElement {
   const { surface, border } = useColors();
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.menu, { backgroundColor: surface, borderColor: border }]}>
+    <View
+      style={[styles.menu, { paddingTop: top, paddingBottom: bottom, backgroundColor: surface, borderColor: border }]}
+    >
       <View style={styles.brand}>
         <Brand />
       </View>

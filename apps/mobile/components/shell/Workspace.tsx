@@ -1,18 +1,17 @@
 import { Stack } from 'expo-router';
-import { lazy, Suspense, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { IncomingAlert } from '@/components/alerts/IncomingAlert';
 import { HandOverScreen } from '@/components/signing/HandOverScreen';
-import { useDesktop } from '@/hooks/appearance';
+import { KeyboardAvoider } from '@/components/ui/KeyboardAvoider';
+import { ToastLayer } from '@/components/ui/ToastLayer';
+import { useColors, useDesktop } from '@/hooks/appearance';
 import { useCompanyId, useFieldPack } from '@/hooks/companies';
 import { useInterruptedPhoto } from '@/hooks/interruptedPhoto';
 import { useSession } from '@/stores/session';
 import { NewReleaseNotice } from './NewReleaseNotice';
 import { SideMenu } from './SideMenu';
 import { TopBar } from './TopBar';
-
-// The toast library brings ten icon tables with it, so it stays out of the first load.
-const ToastHost = lazy(() => import('@/components/ui/ToastHost').catch(() => ({ default: () => <></> })));
 
 function Desk(): ReactElement {
   const desktop = useDesktop();
@@ -28,27 +27,30 @@ function Desk(): ReactElement {
         <NewReleaseNotice />
       </View>
       <IncomingAlert />
-      <Suspense>
-        <ToastHost />
-      </Suspense>
     </View>
   );
 }
 
 export function Workspace(): ReactElement {
   const handOver = useSession((state) => state.handOver);
+  const { background } = useColors();
   return (
-    <>
-      <View style={handOver ? styles.hidden : styles.main}>
+    <KeyboardAvoider style={[styles.main, { backgroundColor: background }]}>
+      <View collapsable={false} aria-hidden={handOver !== null} style={handOver ? styles.hidden : styles.main}>
         <Desk />
       </View>
       {handOver && <HandOverScreen {...handOver} />}
-    </>
+      <ToastLayer />
+    </KeyboardAvoider>
   );
 }
 
 const styles = StyleSheet.create({
   workspace: { flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
-  hidden: { display: 'none' },
+  hidden: Platform.select({
+    web: { display: 'none' },
+    // On iOS, `display: 'none'` destroys the stack's native views, which report their screens as dismissed.
+    default: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+  }),
 });

@@ -1,5 +1,6 @@
 import { CHILE_TIME_ZONE, chileDay, formatDay, type Day } from '@treile/domain';
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import type { FieldBinding } from '@/hooks/form';
 import { today } from '@/services/clock';
@@ -12,9 +13,13 @@ export type DateFieldProps = FieldProps & FieldBinding<Day> & { optional?: boole
 
 export function DateField({ value, onChange, ...field }: DateFieldProps): ReactElement {
   const [open, setOpen] = useState(false);
+  const openPicker = (): void => {
+    Keyboard.dismiss();
+    setOpen(true);
+  };
   return (
     <Field {...field}>
-      <Touchable aria-label={field.label} aria-valuetext={value && formatDay(value)} onPress={() => setOpen(true)}>
+      <Touchable aria-label={field.label} aria-valuetext={value && formatDay(value)} onPress={openPicker}>
         <ControlFace text={value && formatDay(value)} icon="calendar" error={field.error} />
       </Touchable>
       {field.optional && value !== '' && <Button kind="plain" label="Quitar la fecha" onPress={() => onChange('')} />}
@@ -27,6 +32,7 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
         locale="es-CL"
         confirmTextIOS="Aceptar"
         cancelTextIOS="Cancelar"
+        modalPropsIOS={{ supportedOrientations: ['portrait', 'landscape'] }}
         positiveButton={{ label: 'Aceptar' }}
         negativeButton={{ label: 'Cancelar' }}
         onCancel={() => setOpen(false)}

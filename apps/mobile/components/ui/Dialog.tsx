@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SubmitContext } from '@/contexts/SubmitContext';
 import { useColors, useDesktop, useGutter } from '@/hooks/appearance';
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
-import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { Row } from './Row';
 
 export interface DialogProps {
@@ -25,21 +26,13 @@ export function Dialog({ title, onClose, size = 'fit', scrollEnabled, footer, ch
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
   const shape = desktop
-    ? [styles.dialog, size === 'full' && styles.wide]
-    : [styles.sheet, { paddingBottom: insets.bottom }];
+    ? [styles.dialog, size === 'full' && styles.wide, { marginTop: insets.top, marginBottom: insets.bottom }]
+    : [styles.sheet, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }];
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <Backdrop onPress={onClose} />
-      <KeyboardAvoidingView
-        behavior="padding"
+    <AppModal label={title} onClose={onClose}>
+      <KeyboardAvoider
+        // The keyboard covers the sheet's bottom inset.
+        keyboardVerticalOffset={desktop ? 0 : -insets.bottom}
         style={[styles.stage, desktop ? styles.centred : { paddingTop: insets.top + 16 }]}
       >
         <View
@@ -73,8 +66,8 @@ export function Dialog({ title, onClose, size = 'fit', scrollEnabled, footer, ch
             <Row style={[styles.footer, { paddingHorizontal: gutter, borderColor: border }]}>{footer}</Row>
           ) : null}
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </KeyboardAvoider>
+    </AppModal>
   );
 }
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Company, Day } from '@treile/domain';
 import { PASSWORD, register, type Account } from '../../../../test/support/client';
 import { makeSignature } from '../../../../test/support/photos';
@@ -48,6 +48,13 @@ export async function readyPhone(account: Account, place: Company | string) {
   return phone;
 }
 
+/** Closes the stacked screens, then opens `path` as a `treile://` link. */
+export async function openScreen(phone: Phone, path: string) {
+  const { router } = jest.requireActual<typeof import('expo-router')>('expo-router');
+  if (router.canDismiss()) await act(async () => router.dismissAll());
+  await act(async () => phone.system.openLink(`treile:/${path}`));
+}
+
 /** Turns iOS's wheel in its sheet, or taps a row of Android's list. */
 export async function select(label: string, option: string) {
   const control = await onTop(screen.findAllByLabelText(label));
@@ -55,7 +62,7 @@ export async function select(label: string, option: string) {
   if (process.env.EXPO_OS === 'android')
     return void fireEvent(control, 'select', { nativeEvent: { position: indexIn(control.props.items) } });
   fireEvent.press(control);
-  const wheel = screen.UNSAFE_getByType('RNCPicker' as never);
+  const wheel = await waitFor(() => screen.UNSAFE_getByType('RNCPicker' as never));
   const newIndex = indexIn(wheel.props.items);
   fireEvent(wheel, 'change', { nativeEvent: { newIndex, newValue: wheel.props.items[newIndex].value } });
   await press('Listo');
