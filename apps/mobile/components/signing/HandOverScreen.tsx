@@ -1,6 +1,7 @@
 import { matchesSearch, signableRules } from '@treile/domain';
-import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { BackHandler, FlatList, Platform, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { HeaderBar } from '@/components/shell/HeaderBar';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -26,6 +27,15 @@ export function HandOverScreen({ title, records, pin }: HandOver): ReactElement 
   const [opened, setOpened] = useState<string>();
   const [query, setQuery] = useState('');
   const close = (): void => setOpened(undefined);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    // Unhandled, Back would pop the hidden screens and then leave the app.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setOpened('exit');
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
   const turns = records.flatMap(({ kind, id }) => {
     const record = recordIn(state, collectionOf(kind), id);
     return record ? record.signers.map((signer) => ({ id: signer.id, kind, record, signer })) : [];
@@ -41,7 +51,11 @@ export function HandOverScreen({ title, records, pin }: HandOver): ReactElement 
       <SearchBox label="Busque su nombre" value={query} onChange={setQuery} />
     ) : null;
   return (
-    <View role="main" style={[styles.screen, { backgroundColor: useColors().background }]}>
+    <SafeAreaView
+      role="main"
+      edges={['left', 'right', 'bottom']}
+      style={[styles.screen, { backgroundColor: useColors().background }]}
+    >
       <HeaderBar>
         <Row style={styles.heading}>
           <TwoLines title="Toque su nombre para firmar" detail={`${title} · ${done} de ${turns.length}`} />
@@ -75,7 +89,7 @@ export function HandOverScreen({ title, records, pin }: HandOver): ReactElement 
       />
       {turn && <SignerDialog {...turn} onClose={close} />}
       {opened === 'exit' && <TakeBackDialog pin={pin} onClose={close} />}
-    </View>
+    </SafeAreaView>
   );
 }
 
