@@ -32,17 +32,15 @@ export function InviteScreen(): ReactElement {
   const form = useForm({
     schema: acceptInviteSchema,
     initial: { code, name: '', email: '', password: '' },
-    save: (input) => enter('/auth/invite/accept', input).then(() => router.replace('/')),
+    // A second link changes `code` without remounting the form.
+    save: (input) => enter('/auth/invite/accept', { ...input, code }).then(() => router.replace('/')),
   });
   if (!invite) {
     const unusable = error instanceof ApiError && error.status === 410;
     return (
       <AuthPage title="Invitación a Treile" intro={unusable ? error.message : ''}>
-        {unusable ? (
-          <Button label="Ir a ingresar" onPress={() => router.replace('/sign-in')} />
-        ) : (
-          <Waiting error={error} retry={refetch} />
-        )}
+        {!unusable && <Waiting error={error} retry={refetch} />}
+        <Button kind={unusable ? 'filled' : 'plain'} label="Ir a ingresar" onPress={() => router.replace('/sign-in')} />
       </AuthPage>
     );
   }
@@ -52,7 +50,7 @@ export function InviteScreen(): ReactElement {
       intro={dotted(roleLabels[invite.role], invite.email)}
       form={form}
       submitLabel="Aceptar la invitación"
-      links={{}}
+      links={{ 'Ahora no': '/sign-in' }}
     >
       {inPhoneBrowser && (
         <Button

@@ -11,7 +11,8 @@ export function ResetScreen(): ReactElement {
   const form = useForm({
     schema: resetPasswordSchema,
     initial: { code, password: '' },
-    save: (input) => enter('/auth/reset', input).then(() => router.replace('/')),
+    // A second link changes `code` without remounting the form.
+    save: (input) => enter('/auth/reset', { ...input, code }).then(() => router.replace('/')),
   });
   return (
     <AuthForm
@@ -19,7 +20,7 @@ export function ResetScreen(): ReactElement {
       intro="Se cerrará la sesión en sus otros equipos."
       form={form}
       submitLabel="Guardar e ingresar"
-      links={{ 'Pedir otro enlace': '/recover' }}
+      links={{ 'Pedir otro enlace': '/recover', 'Ahora no': '/sign-in' }}
     >
       <NewPasswordField label="Contraseña nueva" {...form.field('password')} />
     </AuthForm>
