@@ -8,6 +8,11 @@ function write(path, text) {
   writeFileSync(target, text);
 }
 
+/** A WebView too old for pdf.js throws before the page posts `ready`, and the app would wait forever. */
+function reportStartFailure(script) {
+  return `try { (() => {${script}})(); } catch { ReactNativeWebView.postMessage('failed'); }`;
+}
+
 /** Bundles pdf.js into the viewer page: one file for the phones' WebView, two for the web, where no inline script runs. */
 exports.buildPdfViewer = () => {
   const entryPoints = [join(__dirname, 'pdfViewer.ts')];
@@ -24,6 +29,6 @@ exports.buildPdfViewer = () => {
   write('public/viewer/pdf.html', page);
   write(
     'assets/generated/pdfViewer.html',
-    page.replace('<script src="pdf.js">', () => `<script>${script}`),
+    page.replace('<script src="pdf.js">', () => `<script>${reportStartFailure(script)}`),
   );
 };

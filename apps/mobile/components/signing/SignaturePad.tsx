@@ -20,6 +20,8 @@ export function SignaturePad({ onChange, onDrawing }: SignaturePadProps): ReactE
       nestedScrollEnabled
       // The pad comes back blank if the system ends its page, and what is not seen must not be signed.
       onLoadEnd={() => onChange('')}
+      // The library restarts a terminated page only on iOS.
+      webviewProps={{ onRenderProcessGone: () => canvas.current?.reinitialize() }}
       onBegin={() => onDrawing(true)}
       onEnd={() => {
         onDrawing(false);
