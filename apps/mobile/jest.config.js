@@ -7,6 +7,7 @@ const transformer = require.resolve('./test/support/transformer');
 
 function project(platform) {
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.ts'],
     testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test'] : [],

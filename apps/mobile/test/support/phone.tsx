@@ -5,6 +5,7 @@ import type { AxiosInstance } from 'axios';
 import { Camera } from '../native/camera';
 import { datePickerModule } from '../native/datePicker';
 import { Disk } from '../native/disk';
+import { DocumentPicker } from '../native/documentPicker';
 import { fileSystemModule } from '../native/fileSystem';
 import { Keychain } from '../native/keychain';
 import { manipulatorModule } from '../native/manipulator';
@@ -32,6 +33,7 @@ export class Phone {
   readonly storage = new Storage();
   readonly keychain = new Keychain();
   readonly camera = new Camera(this.disk);
+  readonly documentPicker = new DocumentPicker(this.disk);
   readonly network = new Network();
   readonly shareSheet = new ShareSheet();
   readonly webViews = new WebViews();
@@ -39,6 +41,8 @@ export class Phone {
   readonly notifications = new NotificationCentre();
   readonly push = new ScriptedChannel();
   readonly backgroundTasks = new Map<string, () => Promise<unknown>>();
+  /** Set in `beforeAll` to share one running app among a file's tests. */
+  isShared = false;
   private app?: AppProcess;
   private unmount?: () => void;
 
@@ -51,6 +55,10 @@ export class Phone {
       phone.kill();
       phone.disk.remove();
     }
+  }
+
+  static discardUnlessShared() {
+    if (!Phone.inUse.some(({ isShared }) => isShared)) Phone.discardAll();
   }
 
   /** Starts a run from freshly loaded modules, ending any run before it: nothing in memory carries over. */
@@ -67,17 +75,19 @@ export class Phone {
   }
 
   /** Boots, and renders the real routes. */
-  launch(url = '/') {
+  launch(path = '/') {
     this.boot();
-    // Not `renderRouter`, whose fake timers would run the app's timeouts out while the server is still answering.
-    const { getMockContext } = jest.requireActual('expo-router/testing-library');
-    const { ExpoRoot } = jest.requireActual('expo-router');
-    const { PushContext } = jest.requireActual('@/contexts/PushContext');
-    this.unmount = render(
-      <PushContext value={this.push}>
-        <ExpoRoot context={getMockContext(ROUTES)} location={url} />
-      </PushContext>,
-    ).unmount;
+    this.renderRoutes(path);
+  }
+
+  /** A cold start, in which the router reads `url` from the system. */
+  launchFromLink(url: string) {
+    this.boot();
+    // Loading the router's testing library installs its mock of expo-linking.
+    jest.requireActual('expo-router/testing-library');
+    jest.requireMock('expo-linking').getLinkingURL = () => url;
+    jest.requireActual('react-native').Linking.getInitialURL = async () => url;
+    this.renderRoutes();
   }
 
   /** As the system does it: the app gets no chance to save anything. */
@@ -86,6 +96,20 @@ export class Phone {
     this.app.alive = false;
     this.unmount?.();
     this.app.kill();
+  }
+
+  private renderRoutes(path?: string) {
+    // Not `renderRouter`, whose fake timers would run the app's timeouts out while the server is still answering.
+    const { getMockContext } = jest.requireActual('expo-router/testing-library');
+    // The router's testing library replaces this function with one that never calls its listener.
+    jest.requireMock('expo-linking').addEventListener = jest.requireActual('expo-linking').addEventListener;
+    const { ExpoRoot } = jest.requireActual('expo-router');
+    const { PushContext } = jest.requireActual('@/contexts/PushContext');
+    this.unmount = render(
+      <PushContext value={this.push}>
+        <ExpoRoot context={getMockContext(ROUTES)} location={path} />
+      </PushContext>,
+    ).unmount;
   }
 
   private nativeModules(app: AppProcess) {
@@ -97,6 +121,7 @@ export class Phone {
         registerTaskAsync: async () => undefined,
       },
       'expo-crypto': { randomUUID, getRandomValues },
+      'expo-document-picker': this.documentPicker.module(app),
       'expo-file-system': fileSystemModule(app, this.disk),
       'expo-image-manipulator': manipulatorModule(app, this.disk),
       'expo-image-picker': this.camera.module(app),

@@ -6,4 +6,5 @@ import { Phone } from './phone';
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 configure({ asyncUtilTimeout: 50_000 });
 
-afterEach(() => Phone.discardAll());
+afterEach(() => Phone.discardUnlessShared());
+afterAll(() => Phone.discardAll());
