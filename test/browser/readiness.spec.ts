@@ -172,3 +172,13 @@ test('several new workers share one induction, which closes with the last signat
     { state: 'signed', absentIds: [] },
   ]);
 });
+
+test('signing with an empty pad scrolls the pad into view', async ({ page, admin, company }) => {
+  await publishFor(admin, company, 'Soldador');
+  const worker = await createWorker(admin, company, { position: 'Soldador' });
+  const notice = await admin.post('/risk-notices', { workerId: worker.id, workplace: 'Nave techada.\n'.repeat(40) });
+  await openAs(page, admin, company, `/risk-notices/${notice.id}`);
+  await button(page, 'Firmar aquí').click();
+  await button(page, 'Firmar').click();
+  await expect(text(page, 'Dibuje su firma')).toBeInViewport();
+});

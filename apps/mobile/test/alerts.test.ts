@@ -8,7 +8,7 @@ import { newAccount, readyPhone } from './support/steps';
 test('check 6: a medical alert notifies once and opens; with permission denied the badge shows; a closed app polls', async () => {
   const account = await newAccount();
   const company = await createCompany(account);
-  const phone = await readyPhone(account, company);
+  const phone = await readyPhone(account);
   const otherDevice = await logIn(account.url, account.user.email);
   const raise = () => otherDevice.post<Alert>('/alerts', { companyId: company.id, kind: 'medical', title: 'Desmayo' });
   const push = (alert: Alert) =>

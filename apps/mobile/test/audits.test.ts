@@ -47,7 +47,7 @@ test('an audit answered and signed with no signal arrives whole, and its sealed 
   const wide = await makePhoto(1, { width: 2400, height: 1800 });
   const heldUpright = await sharp(wide).withMetadata({ orientation: 6 }).toBuffer();
   const dueDate = addDays(chileDay(), 20);
-  const phone = await readyPhone(account, company);
+  const phone = await readyPhone(account);
   phone.network.setAirplaneMode(true);
 
   fireEvent.press(await screen.findByLabelText('Auditorías'));
@@ -104,7 +104,7 @@ test('an audit answered and signed with no signal arrives whole, and its sealed 
   expect(viewer.messages.map((message) => Buffer.from(message, 'base64').equals(pdf))).toEqual([true]);
 });
 
-test('with the camera denied, adding a photo opens the gallery and says why', async () => {
+test('check 12: with the camera denied, adding a photo opens the gallery and says why', async () => {
   const { account, url, phone } = await openDraft();
   phone.camera.permitted = false;
   await press('Agregar nota o foto', await item(1));

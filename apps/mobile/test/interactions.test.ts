@@ -37,7 +37,7 @@ function showToast(text: string) {
 beforeAll(async () => {
   account = await newAccount();
   company = await createCompany(account);
-  phone = await readyPhone(account, company);
+  phone = await readyPhone(account);
   phone.isShared = true;
 });
 
@@ -97,7 +97,7 @@ test('a picked file is uploaded with its bytes and its accented name', async () 
     async () => (await account.get(`/documents?companyId=${company.id}`)).items[0],
   );
   const document = await account.get(`/documents/${id}`);
-  expect(document.title).toBe(file.name);
+  expect(document.fileName).toBe(file.name);
   expect(await account.download(document.fileKey)).toEqual(file.bytes);
   await until('the modal to unmount', () => !queryModal());
 });

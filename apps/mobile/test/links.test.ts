@@ -13,7 +13,7 @@ async function acceptInvite(name: string) {
   await fill('Nombre completo', name);
   await fill('Contraseña', PASSWORD);
   await press('Aceptar la invitación');
-  await screen.findByText('Agregar empresa');
+  await screen.findByText('Accidentabilidad');
 }
 
 async function listUserNames() {
@@ -35,7 +35,7 @@ describe('while signed in', () => {
   let phone: Phone;
 
   beforeAll(async () => {
-    phone = await readyPhone(admin, company);
+    phone = await readyPhone(admin);
     phone.isShared = true;
   });
 

@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { Account } from '../../../test/support/client';
 import { Phone } from './support/phone';
 import { createRouteRecords } from './support/routeRecords';
@@ -114,7 +114,6 @@ describe('signed in', () => {
   beforeAll(async () => {
     await openScreen(phone, '/sign-in');
     await signIn(account);
-    fireEvent.press(await screen.findByText(records.company.name));
     await screen.findByText('Accidentabilidad');
   });
 

@@ -67,7 +67,7 @@ it('breaks the seal when one byte changes, wherever it is', () => {
 });
 
 it('e-mails the signer the sealed PDF and where to verify it', async () => {
-  const mail = await server.inbox.waitFor(server.admin.user.email, /Informe de auditoría AUD-0001/);
+  const mail = await server.inbox.waitFor(server.admin.user.email, /Informe de auditoría, folio AUD-0001/);
   expect(mail.attachments.find(({ contentType }) => contentType === 'application/pdf')?.content.equals(pdf)).toBe(true);
   expect(mail.links).toContain(`${server.url}/verify/${sealed.proof.code}`);
 });

@@ -28,7 +28,7 @@ export async function openAs(page: Page, { url, token, user }: Account, company:
 
 export async function openModule(page: Page, name: string) {
   const entry = page.getByRole('tab', { name }).or(page.getByRole('link', { name, exact: true }));
-  await expect(button(page, 'Abrir el menú')).toBeVisible();
+  await expect(button(page, /Cambiar de empresa/)).toBeVisible();
   if (!(await entry.isVisible())) await button(page, 'Abrir el menú').click();
   await entry.click();
 }

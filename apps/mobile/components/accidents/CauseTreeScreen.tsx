@@ -1,10 +1,11 @@
-import { abridge, accidentLabel, layOutTree, nodeNumber, type CauseNode } from '@treile/domain';
+import { abridge, counted, dotted, layOutTree, nodeNumber, type CauseNode } from '@treile/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { WaitingScreen } from '@/components/shell/WaitingScreen';
 import { RefusalNotice } from '@/components/sync/RefusalNotice';
 import { AboveList } from '@/components/ui/AboveList';
+import type { Action } from '@/components/ui/Button';
 import { PanZoom } from '@/components/ui/PanZoom';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { accidentTarget, useAccident } from '@/hooks/accidents';
@@ -28,6 +29,8 @@ export function CauseTreeScreen(): ReactElement {
   const box = diagram.boxes.find(({ node }) => node.id === selectedId) ?? diagram.boxes[0];
   const selected = open && box?.node;
   const close = (): void => setDialog(undefined);
+  const addCause: Action = { label: 'Agregar causa', icon: 'add', onPress: () => setDialog('add') };
+  const addMeasure: Action = { label: 'Agregar medida', icon: 'finding', onPress: () => setDialog('action') };
   const remove = async ({ id: nodeId, text }: CauseNode): Promise<void> => {
     const message = `«${abridge(text, 80)}». Sus causas pasan al hecho siguiente.`;
     if (await confirm({ title: '¿Quitar este hecho?', message, accept: 'Sí, quitar', destructive: true }))
@@ -39,13 +42,13 @@ export function CauseTreeScreen(): ReactElement {
       subtitle={
         selected
           ? `Hecho ${nodeNumber(accident.nodes, selected.id)} elegido. Arrastre para recorrer.`
-          : accidentLabel(accident)
+          : dotted(counted(accident.nodes.length, 'hecho'), 'Arrastre para recorrer')
       }
       parent={`/accidents/${id}`}
-      primary={selected && { label: 'Agregar causa', icon: 'add', onPress: () => setDialog('add') }}
+      primary={selected && (selected.kind === 'root' ? addMeasure : addCause)}
       actions={[selected && { label: 'Editar o mover', icon: 'edit', onPress: () => setDialog('edit') }]}
       menu={[
-        selected && { label: 'Agregar medida', icon: 'finding', onPress: () => setDialog('action') },
+        selected && (selected.kind === 'root' ? addCause : addMeasure),
         selected && { label: 'Quitar el hecho', icon: 'delete', destructive: true, onPress: () => remove(selected) },
       ]}
     >

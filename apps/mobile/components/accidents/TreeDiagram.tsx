@@ -1,11 +1,11 @@
-import { diagramSizes, type Diagram, type NodeKind, type Point } from '@treile/domain';
+import { diagramSizes, type Diagram, type NodeKind } from '@treile/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Polygon, Polyline } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Tone } from '@/constants/Colors';
 import { useColors } from '@/hooks/appearance';
+import { TreeConnector } from './TreeConnector';
 
 interface TreeDiagramProps {
   diagram: Diagram;
@@ -14,24 +14,18 @@ interface TreeDiagramProps {
 }
 
 const nodeTones: Record<NodeKind, Tone | undefined> = { fact: undefined, cause: 'warning', root: 'danger' };
-const traced = (points: Point[]): string => points.map(({ x, y }) => `${x},${y}`).join(' ');
 
 export function TreeDiagram({
   diagram: { boxes, connectors, ...size },
   selectedId,
   onSelect,
 }: TreeDiagramProps): ReactElement {
-  const { muted, surface, primary, outline, tones } = useColors();
+  const { surface, primary, outline, tones } = useColors();
   return (
     <View style={size}>
-      <Svg {...size} aria-hidden>
-        {connectors.map(({ points, arrow }) => (
-          <G key={traced(points)}>
-            <Polyline points={traced(points)} fill="none" stroke={muted} strokeWidth={1.5} />
-            <Polygon points={traced(arrow)} fill={muted} />
-          </G>
-        ))}
-      </Svg>
+      {connectors.map((connector, index) => (
+        <TreeConnector key={index} {...connector} />
+      ))}
       {boxes.map(({ node, heading, label, x, y, width, height }) => {
         const tone = nodeTones[node.kind];
         const selected = node.id === selectedId;

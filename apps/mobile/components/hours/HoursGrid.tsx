@@ -107,7 +107,7 @@ export function HoursGrid({ saved }: HoursGridProps): ReactElement {
         </Row>
         <AppText variant="small" muted>
           {desktop && 'Puede copiar las celdas en Excel y pegarlas en la primera casilla. '}Sin dotación se usa la que
-          declara la empresa: {formatNumber(declaredWorkerCount)}.
+          declara la empresa{declaredWorkerCount > 0 && `: ${formatNumber(declaredWorkerCount)}`}.
         </AppText>
         <Notice tone="danger" text={form.error} />
         <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Progress } from '@/components/ui/Progress';
 import { Row } from '@/components/ui/Row';
 import { goBack } from '@/hooks/navigation';
-import type { HeadingProps } from './Screen';
+import type { HeadingProps } from './headingProps';
 
 export function DesktopHeading({
   title,

@@ -12,8 +12,8 @@ import { BAR_FONT_SCALE } from '@/constants/Layout';
 import { goBack } from '@/hooks/navigation';
 import { CompanyButton } from './CompanyButton';
 import { HeaderBar } from './HeaderBar';
+import type { HeadingProps } from './headingProps';
 import { MenuButton } from './MenuButton';
-import type { HeadingProps } from './Screen';
 
 export function PhoneHeading({
   title,

@@ -1,29 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { Href } from 'expo-router';
 import Head from 'expo-router/head';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, type Actions } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useColors, useDesktop } from '@/hooks/appearance';
 import { DesktopHeading } from './DesktopHeading';
+import type { HeadingProps } from './headingProps';
 import { PhoneHeading } from './PhoneHeading';
-
-export interface HeadingProps {
-  title: string;
-  subtitle?: string;
-  /** Marks the screen of a record, and is where Back leads when nothing is behind it. */
-  parent?: Href;
-  /** The main action. On a phone it floats over a module's list, and sits in the foot bar of a record. */
-  primary?: Actions[number];
-  /** Beside the main action. On a phone's module screen they go in the menu. */
-  actions?: Actions;
-  menu?: Actions;
-  /** From 0 to 1. */
-  progress?: number;
-}
 
 interface ScreenProps extends HeadingProps {
   children: ReactNode;

@@ -22,6 +22,6 @@ export function SideMenu(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  menu: { width: 232, borderRightWidth: 1 },
+  menu: { width: 248, borderRightWidth: 1 },
   brand: { height: 64, justifyContent: 'center', paddingHorizontal: 16 },
 });

@@ -1,7 +1,8 @@
 import { signableRules, type SignableKind, type SignableRecord, type SignatureRequest } from '@treile/domain';
 import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Screen, type HeadingProps } from '@/components/shell/Screen';
+import type { HeadingProps } from '@/components/shell/headingProps';
+import { Screen } from '@/components/shell/Screen';
 import { WaitingScreen } from '@/components/shell/WaitingScreen';
 import { RefusalNotice } from '@/components/sync/RefusalNotice';
 import { TimelineCard } from '@/components/timeline/TimelineCard';

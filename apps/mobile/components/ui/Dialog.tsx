@@ -1,26 +1,33 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SubmitContext } from '@/contexts/SubmitContext';
 import { useColors, useDesktop, useGutter } from '@/hooks/appearance';
 import { AppModal } from './AppModal';
 import { AppText } from './AppText';
+import { DialogBody, type DialogBodyProps } from './DialogBody';
 import { IconButton } from './IconButton';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { Row } from './Row';
 
-export interface DialogProps {
+export interface DialogProps extends DialogBodyProps {
   title: string;
   onClose: () => void;
   /** `tall` keeps its height as the content changes. `full` is for viewers, and does not scroll. */
   size?: 'fit' | 'tall' | 'full';
-  scrollEnabled?: boolean;
   footer?: ReactNode;
-  children: ReactNode;
 }
 
 /** A sheet on a phone and a dialog on a desktop. It is open while it is rendered. */
-export function Dialog({ title, onClose, size = 'fit', scrollEnabled, footer, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  onClose,
+  size = 'fit',
+  scrollEnabled,
+  submitCount,
+  footer,
+  children,
+}: DialogProps): ReactElement {
   const { surface, border } = useColors();
   const desktop = useDesktop();
   const gutter = useGutter();
@@ -53,13 +60,9 @@ export function Dialog({ title, onClose, size = 'fit', scrollEnabled, footer, ch
             {size === 'full' ? (
               <View style={styles.fill}>{children}</View>
             ) : (
-              <ScrollView
-                scrollEnabled={scrollEnabled}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
-              >
+              <DialogBody scrollEnabled={scrollEnabled} submitCount={submitCount}>
                 {children}
-              </ScrollView>
+              </DialogBody>
             )}
           </SubmitContext>
           {footer ? (
@@ -80,6 +83,5 @@ const styles = StyleSheet.create({
   wide: { maxWidth: 1120 },
   fill: { flex: 1 },
   heading: { padding: 8 },
-  content: { gap: 16, paddingTop: 4, paddingBottom: 20 },
   footer: { justifyContent: 'flex-end', paddingVertical: 12, borderTopWidth: 1 },
 });

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { InvalidFieldsContext } from '@/contexts/InvalidFieldsContext';
 import { AppText } from './AppText';
-import { Column } from './Column';
 
 export interface FieldProps {
   label: string;
@@ -9,8 +10,16 @@ export interface FieldProps {
 }
 
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactElement {
+  const view = useRef<View>(null);
+  const invalidFields = use(InvalidFieldsContext);
+  useEffect(() => {
+    const element = view.current;
+    if (!error || !element) return undefined;
+    invalidFields?.add(element);
+    return () => void invalidFields?.delete(element);
+  }, [error, invalidFields]);
   return (
-    <Column gap={4}>
+    <View ref={view} collapsable={false} style={{ gap: 4 }}>
       <AppText variant="label">{label}</AppText>
       {children}
       {error ? (
@@ -23,6 +32,6 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
           {hint}
         </AppText>
       ) : null}
-    </Column>
+    </View>
   );
 }

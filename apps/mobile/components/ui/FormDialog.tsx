@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { SubmitContext } from '@/contexts/SubmitContext';
 import { useDesktop } from '@/hooks/appearance';
 import type { FormStatus } from '@/hooks/form';
@@ -29,6 +29,8 @@ export function FormDialog({
   ...dialog
 }: FormDialogProps): ReactElement {
   const desktop = useDesktop();
+  const [submitCount, setSubmitCount] = useState(0);
+  const submit = (): Promise<void> => form.submit().then(() => setSubmitCount((count) => count + 1));
   const close = async (): Promise<void> => {
     if (form.dirty && !(await confirm(discardQuestion))) return;
     form.discard();
@@ -39,14 +41,14 @@ export function FormDialog({
       <Notice tone="danger" text={form.error} />
       <Row style={{ justifyContent: 'flex-end' }}>
         <Button label="Cancelar" kind="outlined" onPress={close} />
-        <Button label={submitLabel} busy={form.submitting} grow={!desktop} onPress={form.submit} />
+        <Button label={submitLabel} busy={form.submitting} grow={!desktop} onPress={submit} />
       </Row>
     </Column>
   );
   return (
-    <Dialog {...dialog} onClose={close} footer={footer}>
+    <Dialog {...dialog} submitCount={submitCount} onClose={close} footer={footer}>
       {/* On a phone the return key only puts the keyboard away. */}
-      <SubmitContext value={desktop ? form.submit : undefined}>{children}</SubmitContext>
+      <SubmitContext value={desktop ? submit : undefined}>{children}</SubmitContext>
     </Dialog>
   );
 }

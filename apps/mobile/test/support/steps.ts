@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { Company, Day } from '@treile/domain';
+import type { Day } from '@treile/domain';
 import { PASSWORD, register, type Account } from '../../../../test/support/client';
 import { makeSignature } from '../../../../test/support/photos';
 import { until } from '../../../../test/support/until';
@@ -37,12 +37,11 @@ export async function signIn({ user }: Account) {
   await press('Ingresar');
 }
 
-/** A signed-in phone that has chosen a company, or followed a link to a record, and keeps what field work needs. */
-export async function readyPhone(account: Account, place: Company | string) {
+/** A signed-in phone at `initialPath`, with the field pack of the account's only company stored. */
+export async function readyPhone(account: Account, initialPath = '/') {
   const phone = new Phone();
-  phone.launch(typeof place === 'string' ? place : '/');
+  phone.launch(initialPath);
   await signIn(account);
-  if (typeof place !== 'string') fireEvent.press(await screen.findByText(place.name));
   // The app asks for this once it has stored the field pack.
   await until('the field pack', () => /GET \/field-pack.*GET \/auth\/me/.test(phone.network.requests.join()));
   return phone;

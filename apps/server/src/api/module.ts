@@ -1,7 +1,6 @@
 import type { Route } from '../http/endpoint';
-import type { Catalog } from '../services/context';
+import type { Catalog, Signable } from '../services/context';
 import type { Job, Routine } from '../services/jobs';
-import type { Signable } from '../services/signing/signable';
 
 /** Everything that one resource adds to the server. */
 export interface ApiModule {

@@ -2,10 +2,13 @@ import { EMPTY_SIGNATURE_MESSAGE, partyName, stackedRows, statementOf } from '@t
 import { json, Router, urlencoded, type Response } from 'express';
 import multer from 'multer';
 import { originOf } from '../http/endpoint';
+import { FileReply } from '../http/fileReply';
 import type { Services } from '../services/context';
+import { filePath } from '../services/files/store';
 import { hashJson } from '../services/hash';
-import { Problem } from '../services/problem';
+import { Problem, problems } from '../services/problem';
 import { spendAttempt, type Allowance } from '../services/rateLimit';
+import { findEnclosure } from '../services/signing/enclosure';
 import { contentFor } from '../services/signing/requests';
 import { padScript, sendPage } from './page';
 import { declineByLink, openLink, signByLink, type OpenLink } from './signByLink';
@@ -58,6 +61,7 @@ async function show(
     },
     company: partyName(content, request.companyId),
     capacity: request.capacity,
+    enclosurePath: (await findEnclosure(link.scope, content)) && `/sign/${String(response.req.params.token)}/document`,
     seen: hashJson(content.facts),
     typed: {
       name: request.signerName,
@@ -78,6 +82,13 @@ export function signPages(services: Services): Router {
   ];
   return Router()
     .get('/:token', async ({ params }, response) => show(response, await openLink(services, params.token)))
+    .get('/:token/document', async ({ params }, response) => {
+      const link = await openLink(services, params.token);
+      if (typeof link === 'string') return show(response, link);
+      const file = await findEnclosure(link.scope, await contentFor(link.scope, link.request));
+      if (!file) throw problems.notFound();
+      await new FileReply(filePath(services, file), file.mime, file.name).send(response);
+    })
     .post('/:token', ...readForm, async (request, response) => {
       const token = String(request.params.token);
       const link = await openLink(services, token);

@@ -1,10 +1,10 @@
-import type { EntityType, Instant, Permission, Role, TimelineData, User } from '@treile/domain';
+import type { EntityType, Instant, Permission, Role, SignedContent, TimelineData, User } from '@treile/domain';
+import type { Content } from 'pdfmake/interfaces';
 import type { Logger } from 'pino';
 import type { Sequelize, Transaction } from 'sequelize';
 import type { Mailer } from './mail/mailer';
-import type { PdfRenderer } from './pdf/request';
+import type { PdfRenderer, ReportImages } from './pdf/request';
 import type { Spreadsheets } from './sheets/spreadsheets';
-import type { Signable } from './signing/signable';
 import type { Sms } from './sms';
 
 /** Whether the caller may read a record, and with it the record's timeline and files. */
@@ -14,6 +14,20 @@ export type Reader = Permission | ((call: Call, id: string) => Promise<boolean>)
 export interface PackPart {
   permission: Permission;
   load: (call: Call, companyId: string) => Promise<{ id: string }[]>;
+}
+
+/** What a module supplies for its records to be signed and sealed. */
+export interface Signable<Facts = unknown> {
+  kind: EntityType;
+  /** Names the kind of document, on the PDF and on the public verification page. */
+  title: string;
+  folioPrefix: string;
+  /** The photos that the content refers to, in the order in which they are printed. */
+  photoKeys(content: SignedContent<Facts>): string[];
+  /** The key of a file that the signer acknowledges, and may therefore read. */
+  findEnclosureKey?(scope: Scope, content: SignedContent<Facts>): Promise<string | undefined>;
+  /** The PDF between the frame's heading and the signatures. */
+  body(content: SignedContent<Facts>, images: ReportImages): Content[];
 }
 
 /** What the modules tell the shared mechanisms about their records. */

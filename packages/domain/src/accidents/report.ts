@@ -64,6 +64,11 @@ export const accidentWording: TimelineWording = {
       details: [urgentStepLabels[step as UrgentStep]],
     }),
     investigating: () => ({ sentence: 'inició la investigación' }),
+    statement_added: ({ name }) => ({ sentence: `tomó la declaración de ${String(name)}` }),
+    action_added: ({ description }) => ({
+      sentence: 'agregó una medida correctiva',
+      details: [abridge(String(description), 140)],
+    }),
     node_added: onNode('agregó un hecho al'),
     node_updated: onNode('modificó un hecho del'),
     node_removed: onNode('quitó un hecho del'),

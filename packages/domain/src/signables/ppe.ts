@@ -1,7 +1,7 @@
 import { array, boolean, object, type InferType } from 'yup';
 import { chileDay, formatDay, type Day, type Instant } from '../dates';
 import { editOf, field } from '../fields';
-import { abridge, counted } from '../text';
+import { abridge, counted, formatNumber } from '../text';
 import type { OwnFields, SignableRecord, SignableRules } from './record';
 
 export const ppeItemSchema = object({
@@ -81,7 +81,7 @@ export const ppeRules: SignableRules<OwnFields<PpeDelivery>, OwnFields<PpeDelive
           ['Elemento', 'Cantidad', 'Talla', 'Certificación', 'Reposición'],
           ...items.map(({ name, qty, size, certification, replaceMonths }) => [
             name,
-            String(qty),
+            formatNumber(qty),
             size,
             certification,
             replaceMonths ? counted(replaceMonths, 'mes', 'meses') : '',

@@ -14,10 +14,10 @@ import {
   type UrgentStep,
 } from '@treile/domain';
 import type { Content } from 'pdfmake/interfaces';
+import type { Signable } from '../../services/context';
 import { assignmentColumns, buildAssignmentCells } from '../../services/pdf/assignment';
 import * as block from '../../services/pdf/blocks';
 import { table, textTable } from '../../services/pdf/table';
-import type { Signable } from '../../services/signing/signable';
 import { treeFigure } from './treeFigure';
 
 type Report = SignedContent<AccidentFacts>;

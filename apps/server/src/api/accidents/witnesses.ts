@@ -21,6 +21,7 @@ export const witnessStatements: ApiModule = signableModule({
       // One that arrives after the report was signed is kept, and joins the report's next version.
       if (accident.state !== 'closed') await investigate(call, accident.id);
       await assertOwned(call, Workers, [input.workerId], { companyId });
+      call.log('accident', accident.id, 'statement_added', { name: input.name });
       return { ...input, companyId, about: input.about || accidentLabel(accident) };
     },
   },

@@ -15,12 +15,12 @@ import {
   type Result,
 } from '@treile/domain';
 import type { Content } from 'pdfmake/interfaces';
+import type { Signable } from '../../services/context';
 import { assignmentColumns, buildAssignmentCells } from '../../services/pdf/assignment';
 import * as block from '../../services/pdf/blocks';
 import type { ReportImages } from '../../services/pdf/request';
 import { table, type TableColumn, type TableRow } from '../../services/pdf/table';
 import { BODY_WIDTH, type Tone } from '../../services/pdf/theme';
-import type { Signable } from '../../services/signing/signable';
 
 type NumberedItem = AnsweredItem & { number: number; firstPhoto: number };
 

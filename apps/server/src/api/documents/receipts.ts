@@ -44,6 +44,11 @@ const shared = signableModule({
     folioPrefix: 'REC',
     table: DocumentReceipts,
     signers: itsWorker,
+    async findEnclosureKey(scope, { facts }) {
+      const { documentId, documentVersion } = facts as DocumentReceipt;
+      const { versions } = await findOwned(scope, Documents, documentId);
+      return versions.find(({ version }) => version === documentVersion)?.fileKey;
+    },
   }),
   create: {
     schema: receiptCreateSchema,

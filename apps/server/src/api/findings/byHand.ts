@@ -48,6 +48,7 @@ export async function raiseFinding(call: WriteCall, { input }: Arguments<Finding
       { findingId: id, state: furthestState(alert.state, 'in_progress') },
       'became_finding',
     );
+  else call.log('accident', sourceId, 'action_added', { description: input.description });
   return id;
 }
 

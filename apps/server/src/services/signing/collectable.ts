@@ -2,10 +2,9 @@ import { signableRules, statementOf, type SignableKind, type SignedContent, type
 import type { Content } from 'pdfmake/interfaces';
 import type { ModelStatic } from 'sequelize';
 import type { SignableRow } from '../../database/models';
-import type { Scope, Services, Work } from '../context';
+import type { Scope, Services, Signable, Work } from '../context';
 import * as block from '../pdf/blocks';
 import { textTable } from '../pdf/table';
-import type { Signable } from './signable';
 
 /** A kind of record whose signatures are collected one by one, on a device or through links. */
 export interface Collectable<Row extends SignableRow = SignableRow> extends Signable {

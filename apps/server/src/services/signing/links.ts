@@ -24,7 +24,7 @@ async function deliver(scope: Scope, id: string, lead: string): Promise<void> {
   const url = await signingUrl(scope, request);
   if (request.channel === 'sms') await sms?.send(request.signerPhone ?? '', `${company}. ${subject}. ${url}`);
   else {
-    const body = [`${request.signerName}, ${company} le pide leer y firmar este documento:`, request.label];
+    const body = [`${request.signerName}:`, `${company} le pide leer y firmar este documento:`, request.label];
     const footnote = `El enlace es personal, sirve para una sola firma y vence el ${formatInstant(request.expiresAt)}.`;
     await mailer.send({
       to: request.signerEmail ?? '',

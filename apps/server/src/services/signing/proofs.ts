@@ -2,14 +2,13 @@ import { randomInt } from 'node:crypto';
 import type { Proof, SignedContent } from '@treile/domain';
 import type { CreationAttributes } from 'sequelize';
 import { Companies, Proofs, Signatures, type ProofRow, type SignatureRow } from '../../database/models';
-import type { Scope, Work } from '../context';
+import type { Scope, Signable, Work } from '../context';
 import { hashJson } from '../hash';
 import { insertRows } from '../insertRows';
 import { failingJobs, startJob } from '../jobs';
 import { findAllOwned, findOwned, groupBy, pick } from '../records';
 import { sql } from '../sql';
 import { sealProof } from './sealProof';
-import type { Signable } from './signable';
 
 export interface SignedRecord {
   id: string;

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { dotted, formatInstant } from '@treile/domain';
 import { Files, Proofs, Signatures, type FileRow, type ProofRow } from '../../database/models';
 import { now } from '../../database/table';
-import type { Services } from '../context';
+import type { Services, Signable } from '../context';
 import { holdFiles } from '../files/attachments';
 import { ensurePreview } from '../files/previews';
 import { filePath, storeBytes } from '../files/store';
@@ -11,10 +11,10 @@ import type { ReportImages } from '../pdf/request';
 import { findAllOwned, findOwned, lockOwned } from '../records';
 import { chainHead } from '../timeline/chain';
 import { runWork } from '../timeline/work';
+import { findEnclosure } from './enclosure';
 import { evidenceSection } from './evidence';
-import type { Signable } from './signable';
 
-/** Larger PDFs are not attached, since mail servers would turn them away for ever. */
+/** Larger files are not attached, since mail servers would turn them away for ever. */
 const MAX_ATTACHMENT_BYTES = 10 * 2 ** 20;
 
 export function signableOf({ catalog }: Services, { kind }: Pick<ProofRow, 'kind'>): Signable {
@@ -45,9 +45,19 @@ export const mailSignedCopy: Job = {
     if (!signature.signerEmail || !proof.pdfKey) return;
     const pdf = await findOwned(scope, Files, proof.pdfKey);
     const fits = pdf.size <= MAX_ATTACHMENT_BYTES;
+    const files = [pdf, await findEnclosure(scope, proof.content)].filter((file) => file !== undefined);
+    const attachments = await Promise.all(
+      files
+        .filter(({ size }) => size <= MAX_ATTACHMENT_BYTES)
+        .map(async (file) => ({
+          filename: file.name,
+          contentType: file.mime,
+          content: await readFile(filePath(services, file)),
+        })),
+    );
     await services.mailer.send({
       to: signature.signerEmail,
-      subject: `Su copia: ${signableOf(services, proof).title} ${proof.folio}`,
+      subject: `Su copia: ${signableOf(services, proof).title}, folio ${proof.folio}`,
       body: [
         `${signature.signerName}, usted firmó este documento el ${formatInstant(signature.signedAt)}.`,
         fits
@@ -55,9 +65,7 @@ export const mailSignedCopy: Job = {
           : 'El PDF sellado es demasiado grande para un correo. Está guardado en Treile.',
       ],
       action: { label: 'Verificar el documento', url: verifyUrl(services, proof) },
-      attachments: fits
-        ? [{ filename: pdf.name, contentType: pdf.mime, content: await readFile(filePath(services, pdf)) }]
-        : [],
+      attachments,
     });
   },
 };

@@ -1,6 +1,6 @@
 import { EMPTY_SIGNATURE_MESSAGE, type EntityType, type SignedContent, type SignInput } from '@treile/domain';
 import { Users, type FileRow } from '../../database/models';
-import type { WriteCall } from '../context';
+import type { Signable, WriteCall } from '../context';
 import { attachImages } from '../files/attachments';
 import { showsSignature } from '../files/images';
 import { ensurePreview } from '../files/previews';
@@ -8,7 +8,6 @@ import { problems } from '../problem';
 import { lockOwned, updateRecord } from '../records';
 import { acceptContent } from './acceptContent';
 import { issueProof, type SignedRecord } from './proofs';
-import type { Signable } from './signable';
 
 interface Signing {
   signable: Signable;
