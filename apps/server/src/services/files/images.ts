@@ -13,6 +13,7 @@ export const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 /** Sharp at half a page's width, and small enough for 30 photos to make a report of a few megabytes. */
 const PREVIEW_EDGE = 720;
 
+const MAX_INK_SHADE = 190;
 const JPEG_END_MARKER = Buffer.from([0xff, 0xd9]);
 
 export interface ImageSize {
@@ -72,11 +73,11 @@ export async function showsSignature(source: string | Buffer): Promise<boolean> 
   const columns = new Set<number>();
   const rows = new Set<number>();
   let inked = 0;
-  data.forEach((shade, index) => {
-    if (shade > 190) return;
+  for (let index = 0; index < data.length; index += 1) {
+    if ((data[index] ?? 0) > MAX_INK_SHADE) continue;
     inked += 1;
     columns.add(index % info.width);
     rows.add(Math.floor(index / info.width));
-  });
+  }
   return Math.max(columns.size, rows.size) >= MIN_SIGNATURE_SPAN && inked < data.length * 0.7;
 }

@@ -9,7 +9,8 @@ export interface Letter {
   body: (string | string[])[];
   action?: { label: string; url: string };
   footnote?: string;
-  attachments?: { filename: string; contentType: string; content: Buffer | string }[];
+  /** One with a `path` is streamed from disk. */
+  attachments?: ({ filename: string; contentType: string } & ({ content: string } | { path: string }))[];
 }
 
 /** Send from a job, never from a request, so that a mail server that is down loses nothing. */

@@ -2,7 +2,7 @@ import type { Content } from 'pdfmake/interfaces';
 import { Companies, Files } from '../../database/models';
 import type { Scope } from '../context';
 import { findOwned } from '../records';
-import { prepareReportImages } from '../signing/sealProof';
+import { prepareReportImages } from './reportImages';
 
 /** A sealed PDF on a company's letterhead, for what nobody signs. */
 export async function companyDocument(

@@ -1,13 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import { dotted, formatInstant } from '@treile/domain';
-import { Files, Proofs, Signatures, type FileRow, type ProofRow } from '../../database/models';
+import { Files, Proofs, Signatures, type ProofRow } from '../../database/models';
 import { now } from '../../database/table';
 import type { Services, Signable } from '../context';
 import { holdFiles } from '../files/attachments';
-import { ensurePreview } from '../files/previews';
 import { filePath, storeBytes } from '../files/store';
 import { startJob, type Job } from '../jobs';
-import type { ReportImages } from '../pdf/request';
+import { prepareReportImages } from '../pdf/reportImages';
 import { findAllOwned, findOwned, lockOwned } from '../records';
 import { chainHead } from '../timeline/chain';
 import { runWork } from '../timeline/work';
@@ -27,15 +25,6 @@ export function verifyUrl({ publicUrl }: Services, proof: Pick<ProofRow, 'code'>
   return `${publicUrl}/verify/${proof.code}`;
 }
 
-/** Previews are rendered one at a time, so that a report uses one core and leaves the others to requests. */
-export async function prepareReportImages(services: Services, files: FileRow[]): Promise<ReportImages> {
-  const images: ReportImages = {};
-  for (const file of files) {
-    images[file.id] = { path: await ensurePreview(services, file), width: file.width ?? 0, height: file.height ?? 0 };
-  }
-  return images;
-}
-
 export const mailSignedCopy: Job = {
   name: 'mail_signed_copy',
   async run(scope, signatureId) {
@@ -46,15 +35,9 @@ export const mailSignedCopy: Job = {
     const pdf = await findOwned(scope, Files, proof.pdfKey);
     const fits = pdf.size <= MAX_ATTACHMENT_BYTES;
     const files = [pdf, await findEnclosure(scope, proof.content)].filter((file) => file !== undefined);
-    const attachments = await Promise.all(
-      files
-        .filter(({ size }) => size <= MAX_ATTACHMENT_BYTES)
-        .map(async (file) => ({
-          filename: file.name,
-          contentType: file.mime,
-          content: await readFile(filePath(services, file)),
-        })),
-    );
+    const attachments = files
+      .filter(({ size }) => size <= MAX_ATTACHMENT_BYTES)
+      .map((file) => ({ filename: file.name, contentType: file.mime, path: filePath(services, file) }));
     await services.mailer.send({
       to: signature.signerEmail,
       subject: `Su copia: ${signableOf(services, proof).title}, folio ${proof.folio}`,
