@@ -25,6 +25,14 @@ export function useModules(): AppModule[] {
   return appModules.filter((module) => can(role, module.permission));
 }
 
+const MAX_TAB_COUNT = 4;
+
+/** The modules in a phone's tab bar: all of the role's if they fit, as a committee member's do. */
+export function useTabModules(): AppModule[] {
+  const modules = useModules();
+  return modules.length <= MAX_TAB_COUNT ? modules : modules.filter(({ tab }) => tab);
+}
+
 export async function askToSignOut(): Promise<void> {
   const unsent = countChanges(useQueue.getState().writes);
   const warning = {

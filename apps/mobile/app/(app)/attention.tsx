@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('AttentionScreen');
+export default deferred('AttentionScreen', 'dashboard.read');

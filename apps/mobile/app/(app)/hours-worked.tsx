@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('HoursScreen');
+export default deferred('HoursScreen', 'workers.edit');

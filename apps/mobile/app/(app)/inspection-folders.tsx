@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('FoldersScreen');
+export default deferred('FoldersScreen', 'readiness.share');

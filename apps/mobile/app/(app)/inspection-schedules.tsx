@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('SchedulesScreen');
+export default deferred('SchedulesScreen', 'audits.read');

@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('CatalogueScreen');
+export default deferred('CatalogueScreen', 'workers.edit');

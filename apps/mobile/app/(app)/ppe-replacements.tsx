@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('ReplacementsScreen');
+export default deferred('ReplacementsScreen', 'workers.read');

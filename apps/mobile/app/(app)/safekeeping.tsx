@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('SafekeepingScreen');
+export default deferred('SafekeepingScreen', 'organization.keep');

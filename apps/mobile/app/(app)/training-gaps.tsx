@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('TrainingGapsScreen');
+export default deferred('TrainingGapsScreen', 'dashboard.read');

@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('UsersScreen');
+export default deferred('UsersScreen', 'users.edit');

@@ -1,5 +1,4 @@
 import { dotted, inviteStateLabels, roleLabels, type Invite, type Page as ListPage, type Person } from '@treile/domain';
-import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { ActionMenu } from '@/components/ui/ActionMenu';
@@ -7,7 +6,6 @@ import { Badge } from '@/components/ui/Badge';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
-import { useCan } from '@/hooks/account';
 import { byName } from '@/hooks/companies';
 import { useWholeList } from '@/hooks/lists';
 import { useRead } from '@/hooks/records';
@@ -16,17 +14,15 @@ import { InviteDialog } from './InviteDialog';
 import { UserDialog } from './UserDialog';
 
 export function UsersScreen(): ReactElement {
-  const manages = useCan('users.edit');
   const people = [...useWholeList('users').items].sort(byName);
   const invites =
     useRead<ListPage<Invite>>(
       '/invites',
       { limit: 200 },
-      { enabled: manages, awaiting: ({ items }) => items.some(({ sentAt }) => !sentAt) },
+      { awaiting: ({ items }) => items.some(({ sentAt }) => !sentAt) },
     ).data?.items ?? [];
   const [dialog, setDialog] = useState<'invite' | Person>();
   const close = (): void => setDialog(undefined);
-  if (!manages) return <Redirect href="/settings" />;
   return (
     <Screen
       title="Usuarios y roles"

@@ -8,7 +8,7 @@ import { AppModal } from '@/components/ui/AppModal';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { TwoLines } from '@/components/ui/TwoLines';
-import { askToSignOut, useModules, useUser } from '@/hooks/account';
+import { askToSignOut, useModules, useTabModules, useUser } from '@/hooks/account';
 import { useColors, useDesktop } from '@/hooks/appearance';
 import { useCompanyId } from '@/hooks/companies';
 import { toast } from '@/services/toast';
@@ -25,7 +25,8 @@ function DrawerPanel({ onClose }: AccountDrawerProps): ReactElement {
   const user = useUser();
   const desktop = useDesktop();
   const hasCompany = useCompanyId() !== '';
-  const modules = useModules().filter((module) => hasCompany && !desktop && !module.tab);
+  const tabModules = useTabModules();
+  const modules = useModules().filter((module) => hasCompany && !desktop && !tabModules.includes(module));
   const { top, bottom, right } = useSafeAreaInsets();
   const [translateX] = useState(() => new Animated.Value(WIDTH + right));
   useEffect(

@@ -7,14 +7,15 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { BAR_FONT_SCALE } from '@/constants/Layout';
 import { appModules } from '@/constants/Modules';
-import { useModules } from '@/hooks/account';
+import { useModules, useTabModules } from '@/hooks/account';
 import { useUnattendedAlerts } from '@/hooks/alerts';
 import { useColors, useDesktop } from '@/hooks/appearance';
 import { useCompanyId } from '@/hooks/companies';
 
-/** Holds every module's first screen. Only a phone shows the bar, with the modules marked as tabs. */
+/** Holds every module's first screen. Only a phone shows the bar. */
 export function ModuleTabs(): ReactElement {
   const allowed = useModules();
+  const tabModules = useTabModules();
   const { muted, onStrong, tones } = useColors();
   const unattended = useUnattendedAlerts();
   const desktop = useDesktop();
@@ -39,7 +40,7 @@ export function ModuleTabs(): ReactElement {
             name={module.route}
             options={{
               title: module.label,
-              ...(!module.tab && { href: null }),
+              ...(!tabModules.includes(module) && { href: null }),
               tabBarAccessibilityLabel: module.label,
               ...(module.route === 'alerts' &&
                 unattended > 0 && {

@@ -13,6 +13,8 @@ export interface VersionSummary {
   reason: string;
   publishedBy: string;
   publishedAt: Instant;
+  /** When the server stored it, on the same clock as the matrix's `updatedAt`. */
+  createdAt: Instant;
 }
 
 export interface MatrixSummary {

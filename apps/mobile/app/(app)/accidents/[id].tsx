@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('AccidentScreen');
+export default deferred('AccidentScreen', 'investigations.read');

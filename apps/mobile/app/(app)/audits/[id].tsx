@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('AuditScreen');
+export default deferred('AuditScreen', 'audits.read');

@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('CauseTreeScreen');
+export default deferred('CauseTreeScreen', 'investigations.read');

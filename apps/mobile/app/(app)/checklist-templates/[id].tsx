@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('TemplateScreen');
+export default deferred('TemplateScreen', 'audits.read');

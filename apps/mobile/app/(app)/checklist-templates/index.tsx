@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('TemplatesScreen');
+export default deferred('TemplatesScreen', 'audits.read');

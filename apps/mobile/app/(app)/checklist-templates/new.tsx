@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('NewTemplateScreen');
+export default deferred('NewTemplateScreen', 'audits.edit');

@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('ReceiptScreen');
+export default deferred('ReceiptScreen', 'workers.read');

@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('ImportScreen');
+export default deferred('ImportScreen', 'imports.run');

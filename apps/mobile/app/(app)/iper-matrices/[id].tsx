@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('MatrixScreen');
+export default deferred('MatrixScreen', 'iper.read');

@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('VersionScreen');
+export default deferred('VersionScreen', 'iper.read');

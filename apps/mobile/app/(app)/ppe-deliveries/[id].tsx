@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('DeliveryScreen');
+export default deferred('DeliveryScreen', 'workers.read');

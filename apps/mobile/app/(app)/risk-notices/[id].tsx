@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('NoticeScreen');
+export default deferred('NoticeScreen', 'workers.read');

@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('TrainingScreen');
+export default deferred('TrainingScreen', 'workers.read');

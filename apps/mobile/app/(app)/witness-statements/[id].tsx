@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('WitnessScreen');
+export default deferred('WitnessScreen', 'investigations.read');

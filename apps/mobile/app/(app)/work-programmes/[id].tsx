@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('ProgrammeScreen');
+export default deferred('ProgrammeScreen', 'iper.read');

@@ -1,3 +1,3 @@
 import { deferred } from '@/components/shell/deferred';
 
-export default deferred('WorkerScreen');
+export default deferred('WorkerScreen', 'workers.read');

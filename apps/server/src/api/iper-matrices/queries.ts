@@ -20,7 +20,7 @@ import { listPage } from '../../services/listPage';
 import { findAllOwned, findOwned, pick } from '../../services/records';
 import { sql } from '../../services/sql';
 
-const VERSION_SUMMARY = ['id', 'version', 'reason', 'publishedBy', 'publishedAt'] as const;
+const VERSION_SUMMARY = ['id', 'version', 'reason', 'publishedBy', 'publishedAt', 'createdAt'] as const;
 
 function summarize(matrix: MatrixRow): MatrixSummary {
   return pick(matrix, [
