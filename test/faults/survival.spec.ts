@@ -5,6 +5,7 @@ import { expect, test } from '@playwright/test';
 import { register } from '../support/client';
 import { checkIntegrity, startFieldLoad } from '../support/fieldLoad';
 import { startBeside, startProductionServer } from '../support/productionServer';
+import { createSignedAudit } from '../support/records';
 import { until } from '../support/until';
 
 test('with a process killed, connections cut, no SMTP and failing disks, nothing is lost, doubled or left unsealed', async () => {
@@ -72,5 +73,27 @@ test('with a process killed, connections cut, no SMTP and failing disks, nothing
   } finally {
     await victim.stop();
     await survivor.stop();
+  }
+});
+
+test("the server keeps running, and repeats the job, when storing a job's outcome fails", async () => {
+  const server = await startProductionServer();
+  try {
+    // A sequence is not rolled back, so only the first deletion of a finished job fails.
+    await server.database.query(`
+      CREATE SEQUENCE deletion_count;
+      CREATE TRIGGER fail_once BEFORE DELETE ON graphile_worker._private_jobs
+        FOR EACH ROW WHEN (nextval('deletion_count') = 1) EXECUTE FUNCTION refuse_change()`);
+    const admin = await register(server.url);
+    await createSignedAudit(admin);
+    await until(
+      'an empty job queue',
+      async () => (await server.database.query('SELECT FROM graphile_worker.jobs')).length === 0,
+      80_000,
+    );
+    expect(server.output()).toContain('is not allowed');
+    expect((await admin.raw('GET', '/health')).status).toBe(200);
+  } finally {
+    await server.stop();
   }
 });

@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import type { Client } from 'pg';
+import pg, { type Client } from 'pg';
 import { Sequelize } from 'sequelize';
 import { Umzug } from 'umzug';
+import { GuardedClient } from './GuardedClient';
 import './models';
 import { bindTables } from './table';
 
@@ -35,7 +36,12 @@ export async function migrate(db: Sequelize, upTo?: string): Promise<void> {
 }
 
 export function connect(databaseUrl: string): Sequelize {
-  const db = new Sequelize(databaseUrl, { dialect: 'postgres', logging: false, pool: { max: 12, idle: 60_000 } });
+  const db = new Sequelize(databaseUrl, {
+    dialect: 'postgres',
+    dialectModule: { ...pg, Client: GuardedClient },
+    logging: false,
+    pool: { max: 12, idle: 60_000 },
+  });
   // PostgreSQL's JIT takes longer to compile the summaries than they take to run.
   db.addHook('afterConnect', async (connection) => void (await (connection as Client).query('SET jit = off')));
   bindTables(db);

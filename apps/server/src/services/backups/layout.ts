@@ -2,7 +2,8 @@ import { execFile } from 'node:child_process';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import pg from 'pg';
+import type pg from 'pg';
+import { GuardedClient } from '../../database/GuardedClient';
 import { filePath } from '../files/store';
 
 export interface ListedFile {
@@ -52,8 +53,7 @@ export async function withPgClient<Result>(
   connectionString: string,
   use: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
-  // A lost connection also fails the next query, which is where it is handled.
-  const client = new pg.Client({ connectionString }).on('error', () => undefined);
+  const client = new GuardedClient({ connectionString });
   await client.connect();
   return use(client).finally(() => client.end());
 }
