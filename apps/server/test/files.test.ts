@@ -38,11 +38,27 @@ test('the preview of a sideways photo is small and upright', async () => {
   expect(await sharp(preview).metadata()).toMatchObject({ width: 540, height: 720 });
 });
 
-test('an audit gets its PDF although one photo has corrupt scan data', async () => {
-  const { admin } = server;
+async function makeCorruptJpeg() {
   const photo = Buffer.from(await smallJpeg(1));
   // A second start-of-image marker inside the scan is a fatal decoder error.
   photo.writeUInt16BE(0xffd8, photo.length - 1000);
+  return photo;
+}
+
+test('an image with corrupt scan data is refused as a signature', async () => {
+  const { admin } = server;
+  const { id, content } = await createAnsweredAudit(admin);
+  const signatureKey = await admin.upload(await makeCorruptJpeg());
+  await expectRefusal(
+    admin.raw('POST', `/audits/${id}/sign`, { signatureKey, rut: SIGNER_RUT, content }),
+    400,
+    'invalid',
+  );
+});
+
+test('an audit gets its PDF although one photo has corrupt scan data', async () => {
+  const { admin } = server;
+  const photo = await makeCorruptJpeg();
   const photoKey = await admin.upload(photo);
   const draft = await answerAudit(admin, await createAnsweredAudit(admin), [
     { itemId: 'item-1', photoKeys: [photoKey] },

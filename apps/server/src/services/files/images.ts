@@ -63,13 +63,11 @@ export async function validateImage(path: string, fileSize: number): Promise<Ima
   return { width, height };
 }
 
-/** False for a blank image, a dot, or one that is mostly dark. */
-export async function showsSignature(source: string | Buffer): Promise<boolean> {
-  const { data, info } = await sharp(source)
-    .flatten({ background: '#fff' })
-    .greyscale()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+/** False for a blank image, a dot, one that is mostly dark, or one that does not decode. */
+export async function showsSignature(source: Buffer): Promise<boolean> {
+  const preview = await renderPreview(source).catch(() => null);
+  if (!preview) return false;
+  const { data, info } = await sharp(preview).greyscale().raw().toBuffer({ resolveWithObject: true });
   const columns = new Set<number>();
   const rows = new Set<number>();
   let inked = 0;
