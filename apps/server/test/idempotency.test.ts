@@ -67,3 +67,9 @@ test('a refused write does not spend its key', async () => {
   await createCompany(server.admin, { id: site.companyId });
   expect(await server.admin.post('/sites', site, key)).toMatchObject(site);
 });
+
+test('a request is hashed without its NUL characters', async () => {
+  const [company, key] = [newCompany(), newKey()];
+  const { id } = await server.admin.post('/companies', { ...company, industry: 'Áridos\0' }, key);
+  expect(await server.admin.post('/companies', { ...company, industry: 'Áridos' }, key)).toMatchObject({ id });
+});

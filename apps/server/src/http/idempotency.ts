@@ -1,3 +1,4 @@
+import { storableText } from '@treile/domain';
 import type { WriteCall } from '../services/context';
 import { hashJson } from '../services/hash';
 import { problems } from '../services/problem';
@@ -11,6 +12,11 @@ interface IdempotentRequest {
   fingerprint: unknown;
   /** The record id that the request names, if any. Storing it with the key saves an UPDATE. */
   expectedRecordId: string | null;
+}
+
+/** Stored request hashes are over text without NUL or lone surrogates. */
+function normalizeString(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? storableText(value) : value;
 }
 
 async function readStoredRecordId(call: WriteCall, key: string, requestHash: string): Promise<string> {
@@ -36,7 +42,7 @@ export async function runIdempotently(
   if (!key) return operation();
   if (key.length > MAX_KEY_LENGTH) throw problems.invalid('La clave de idempotencia es demasiado larga.');
   const bind = { userId: call.user.id, key };
-  const requestHash = hashJson(fingerprint);
+  const requestHash = hashJson(fingerprint, normalizeString);
   const insertedKeys = await sql(
     call,
     'INSERT INTO idempotency_keys VALUES ($userId, $key, $requestHash, $expectedRecordId) ON CONFLICT DO NOTHING RETURNING key',

@@ -6,6 +6,6 @@ export function sha256(data: string | Uint8Array): string {
 }
 
 /** SHA-256 over canonical JSON (RFC 8785), which does not depend on key order. */
-export function hashJson(value: unknown): string {
-  return sha256(stringify(value) ?? '');
+export function hashJson(value: unknown, replacer?: (key: string, value: unknown) => unknown): string {
+  return sha256(stringify(value, replacer) ?? '');
 }
