@@ -150,3 +150,11 @@ test('a bad token, signing out and deactivation each close the socket', async ()
   await admin.patch(`/users/${hr.user.id}`, { active: false });
   expect(await Promise.all(devices.map(({ closed }) => closed))).toEqual([4401, 4401, 4401]);
 });
+
+test('a medical alert that only its author has advanced is still repeated', async () => {
+  const { admin, company } = await team();
+  const alert = await createAlert(admin, company, { kind: 'medical' });
+  await admin.patch(`/alerts/${alert.id}`, { state: 'in_progress' });
+  await runWaitingJobs('repeat_alert');
+  expect(await actionsOn(admin, alert)).toContain('repeated');
+});

@@ -10,11 +10,11 @@ interface AlertBadgesProps {
 }
 
 export function AlertBadges({ alert: { id, kind, state } }: AlertBadgesProps): ReactElement {
-  const untold = useIsLocalOnly(id);
+  const isLocalOnly = useIsLocalOnly(id);
   return (
     <Row wrap>
       <Badge label={alertKindLabels[kind]} icon={kind === 'medical' ? 'medical' : 'alert'} />
-      {untold ? (
+      {isLocalOnly ? (
         <Badge label="Sin enviar" tone="danger" icon="upload" />
       ) : (
         <Badge label={alertStateLabels[state]} tone={alertStateTones[state]} />

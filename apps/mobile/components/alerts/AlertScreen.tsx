@@ -35,7 +35,7 @@ export function AlertScreen(): ReactElement {
   const { record: alert, ...loading } = useRecord('alerts', id);
   const user = useUser();
   const nameOf = useNames();
-  const untold = useIsLocalOnly(id);
+  const isLocalOnly = useIsLocalOnly(id);
   const [dialog, setDialog] = useState<'finding' | 'accident'>();
   if (!alert) return <WaitingScreen title="Alerta" parent="/alerts" {...loading} />;
 
@@ -57,7 +57,7 @@ export function AlertScreen(): ReactElement {
       title={`Alerta ${alertKindLabels[kind].toLowerCase()}`}
       subtitle={siteId ? nameOf(siteId) : undefined}
       parent="/alerts"
-      primary={!untold && next && { label: next.label, onPress: () => advanceAlert(alert, next.state) }}
+      primary={!isLocalOnly && next && { label: next.label, onPress: () => advanceAlert(alert, next.state) }}
       actions={[kind === 'medical' ? reportAccident : createFinding]}
       menu={[
         next &&
@@ -73,7 +73,7 @@ export function AlertScreen(): ReactElement {
     >
       <Page aside={<TimelineCard entityId={id} />}>
         <RefusalNotice recordId={id} />
-        {untold && (
+        {isLocalOnly && (
           <Notice
             tone="danger"
             icon="offline"
@@ -102,7 +102,7 @@ export function AlertScreen(): ReactElement {
         {accidentId && can(user.role, 'investigations.read') && (
           <LinkCard icon="accident" title="Ver el accidente" onPress={() => router.push(`/accidents/${accidentId}`)} />
         )}
-        {alert.createdBy === user.id && !untold && <Recipients recipients={alert.recipients} />}
+        {alert.createdBy === user.id && !isLocalOnly && <Recipients recipients={alert.recipients} />}
         <CommentThread
           recordId={id}
           comments={alert.comments}

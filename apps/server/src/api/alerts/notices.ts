@@ -36,12 +36,23 @@ export const mailUnconfirmed: Job = {
   },
 };
 
+/** Whether someone other than the author has changed the alert's state. */
+async function isAttendedByRecipient(work: Work, { id, createdBy }: AlertRow): Promise<boolean> {
+  const stateChanges = await sql(
+    work,
+    "SELECT FROM timeline_entries WHERE entity_id = $id AND actor_id <> $createdBy AND data -> 'after' ->> 'state' IS NOT NULL",
+    { id, createdBy },
+  );
+  return stateChanges.length > 0;
+}
+
 export const repeatAlert: Job = {
   name: 'repeat_alert',
   run: (scope, id) =>
     runWork(scope, null, async (work) => {
       const alert = await lockOwned(work, Alerts, id);
-      if (alert.state === 'open' && (await sendNotices(work, alert)) > 0) work.log('alert', id, 'repeated');
+      if (alert.state === 'resolved' || (await isAttendedByRecipient(work, alert))) return;
+      if ((await sendNotices(work, alert)) > 0) work.log('alert', id, 'repeated');
     }),
 };
 
