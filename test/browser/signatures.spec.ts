@@ -1,5 +1,14 @@
 import { pdfImageCount, verifySeal } from '../support/pdf';
-import { createCommittee, createCrew, createDelivery, mailedLink, signOnDevice } from '../support/signing';
+import { createUser } from '../support/records';
+import {
+  createCommittee,
+  createCrew,
+  createDelivery,
+  createMinutes,
+  mailedLink,
+  signOnDevice,
+} from '../support/signing';
+import { createWorker } from '../support/workforce';
 import { expect, test } from './fixtures';
 import {
   button,
@@ -163,4 +172,15 @@ test("a kit goes to a crew with their last sizes, a link is shown as a QR code, 
   await page.goto(`/workers/${ines.id}`);
   await expect(page.getByRole('link', { name: /Guantes.*PDF EPP-/ })).toHaveCount(2);
   await inspect(page, 'worker');
+});
+
+test('a signed-in titular reaches their signing page from Comités', async ({ page, server, admin, company }) => {
+  const member = await createUser(server, admin, 'member');
+  const worker = await createWorker(admin, company, { email: member.user.email });
+  const minutes = await createMinutes(admin, await createCommittee(admin, company, [worker]));
+  await admin.post(`/minutes/${minutes.id}/send`);
+  await openAs(page, member, company, '/committees');
+  await page.getByRole('link', { name: 'Un acta espera su firma' }).click();
+  await button(page, 'Firmar el acta').click();
+  await expect(field(page, 'Nombre completo')).toHaveValue(worker.name);
 });

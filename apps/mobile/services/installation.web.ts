@@ -10,7 +10,7 @@ export const keepInstalled: KeepInstalled = (onNewRelease) => {
     if (controlled) onNewRelease(() => location.reload());
     controlled = true;
   };
-  // This fails with no signal, and under the dev server, which has no service worker.
+  // This fails with no signal.
   const lookForRelease = (): void =>
     void serviceWorker
       .register('/sw.js')

@@ -44,6 +44,8 @@ export interface Sharing {
   share: (file: OutgoingFile) => Promise<void>;
   /** Copies it where there is no share sheet. */
   shareLink: (url: string) => Promise<'shared' | 'copied'>;
+  /** Opens one of the server's public pages. A browser uses the same tab, which no popup blocker stops. */
+  openLink: (url: string) => Promise<void>;
   /** Leaves a large file to the browser, which streams it to disk. */
   downloadLink: (url: string) => Promise<void>;
   /** Only where saving is not part of the share sheet. */

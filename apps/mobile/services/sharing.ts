@@ -5,6 +5,7 @@ import type { Sharing } from './platform';
 import { toast } from './toast';
 
 export const sharing: Sharing = {
+  openLink: (url) => Linking.openURL(url),
   downloadLink: (url) => Linking.openURL(url),
   shareLink: (url) => Share.share({ message: url }).then(() => 'shared'),
   async share({ name, mime, bytes }) {

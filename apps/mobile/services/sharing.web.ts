@@ -9,6 +9,7 @@ async function download({ name, mime, bytes }: OutgoingFile): Promise<void> {
 }
 
 export const sharing: Sharing = {
+  openLink: async (url) => location.assign(url),
   downloadLink: async (href) => Object.assign(document.createElement('a'), { href, download: '' }).click(),
   download,
   async shareLink(url) {

@@ -1,8 +1,9 @@
 import type { Committee, Minutes } from '@treile/domain';
 import { beforeEach, expect, test } from 'vitest';
-import { Account, Client, PASSWORD } from '../../../test/support/client';
-import { createCompany, type CompanyWithSite } from '../../../test/support/records';
+import { Account, Client, PASSWORD, uniqueEmail } from '../../../test/support/client';
+import { createCompany, createUser, type CompanyWithSite } from '../../../test/support/records';
 import { createCommittee, createCrew, createMinutes } from '../../../test/support/signing';
+import { createWorker } from '../../../test/support/workforce';
 import { expectRefusal } from './refusal';
 import { useServer } from './useServer';
 
@@ -78,4 +79,30 @@ test('a user with no seat gets no signing link of their own', async () => {
     404,
     'not_found',
   );
+});
+
+async function replaceFirstTitular() {
+  const successor = await createWorker(server.admin, company, { name: 'Nora Vidal', email: uniqueEmail() });
+  const seat = committee.members.find(({ workerId }) => workerId === crew[0].id)!;
+  await server.admin.patch(`/committee-members/${seat.id}`, { workerId: successor.id });
+}
+
+test("resending minutes keeps a signer's RUT and address after their seat passes to someone else", async () => {
+  const { id } = await createSentMinutes();
+  await replaceFirstTitular();
+  const { signers } = await server.admin.post<Minutes>(`/minutes/${id}/send`);
+  expect(signers[0]).toMatchObject({ signerName: crew[0].name, signerRut: crew[0].rut, signerEmail: crew[0].email });
+});
+
+test('a replaced member no longer sees the committee', async () => {
+  const member = await acceptMemberInvite(crew[0].email!);
+  await replaceFirstTitular();
+  expect((await member.get('/committees')).items).toEqual([]);
+});
+
+test("HR gets no signing link by naming themselves as a titular's user", async () => {
+  const hr = await createUser(server, server.admin, 'hr');
+  const { id } = await createSentMinutes();
+  await hr.patch(`/committee-members/${committee.members[0]!.id}`, { userId: hr.user.id });
+  await expectRefusal(hr.raw('POST', `/minutes/${id}/own-link`), 404, 'not_found');
 });

@@ -36,7 +36,7 @@ export function AgreementDialog({ agreement, onChange, onClose }: AgreementDialo
   return (
     <FormDialog title="Acuerdo" form={form} submitLabel="Listo" onClose={onClose}>
       <TextField label="Qué se acordó" multiline {...form.field('text')} />
-      <OwnerField none="Sin responsable" {...form.field('ownerId')} onChange={changeOwner} />
+      <OwnerField emptyOptionLabel="Sin responsable" {...form.field('ownerId')} onChange={changeOwner} />
       <DateField
         label="Plazo"
         optional

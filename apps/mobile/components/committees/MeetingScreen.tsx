@@ -8,14 +8,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
-import { LinkCard } from '@/components/ui/LinkCard';
 import { Page } from '@/components/ui/Page';
 import { Row } from '@/components/ui/Row';
-import { Section } from '@/components/ui/Section';
 import { meetingTones } from '@/constants/Tones';
 import { useCan } from '@/hooks/account';
 import { useLocalRecord, useRecord } from '@/hooks/records';
 import { now } from '@/services/clock';
+import { Attendance } from './Attendance';
 import { MeetingDialog } from './MeetingDialog';
 import { MinutesDialog } from './MinutesDialog';
 
@@ -28,8 +27,6 @@ export function MeetingScreen(): ReactElement {
   if (!meeting) return <WaitingScreen title="Reunión" parent="/committees" {...loading} />;
   const { scheduledAt, place, agenda, state, attendeeIds, minutes } = meeting;
   const isLocked = minutes !== null && minutes.state !== 'draft';
-  // The membership may have changed since: sent minutes hold the list of those who were absent.
-  const listedMembers = committee?.members.filter((member) => !isLocked || attendeeIds.includes(member.id));
   const close = (): void => setDialog(undefined);
   const nextSteps = {
     scheduled: { label: 'Pasar lista', onPress: () => setDialog('attendance') },
@@ -56,19 +53,7 @@ export function MeetingScreen(): ReactElement {
           <Facts facts={{ Fecha: formatInstant(scheduledAt), Lugar: place }} />
           {agenda ? <AppText selectable>{agenda}</AppText> : null}
         </Card>
-        {state === 'held' && attendeeIds.length > 0 && (
-          <Section title="Asistencia">
-            {listedMembers?.map((member) => (
-              <LinkCard key={member.id} title={member.name}>
-                {attendeeIds.includes(member.id) ? (
-                  <Badge label="Presente" tone="success" />
-                ) : (
-                  <Badge label="Ausente" />
-                )}
-              </LinkCard>
-            ))}
-          </Section>
-        )}
+        {state === 'held' && attendeeIds.length > 0 && <Attendance meeting={meeting} />}
       </Page>
       {dialog === 'minutes' ? (
         <MinutesDialog meetingId={id} onClose={close} />

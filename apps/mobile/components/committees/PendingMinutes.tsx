@@ -1,13 +1,15 @@
-import { minutesRules } from '@treile/domain';
+import { findOwnPendingRequest, minutesRules } from '@treile/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AboveList } from '@/components/ui/AboveList';
 import { LinkCard } from '@/components/ui/LinkCard';
+import { useUser } from '@/hooks/account';
 import { useCompanyId } from '@/hooks/companies';
 import { useLocalRecords } from '@/hooks/records';
 
 /** The company's minutes that still lack signatures. */
 export function PendingMinutes(): ReactElement {
+  const user = useUser();
   const companyId = useCompanyId();
   const pendingMinutes = useLocalRecords('minutes').filter(
     (minutes) => minutes.companyId === companyId && minutes.state === 'pending_signatures',
@@ -19,7 +21,9 @@ export function PendingMinutes(): ReactElement {
           key={minutes.id}
           icon="sign"
           tone="warning"
-          title="Acta por firmar"
+          title={
+            findOwnPendingRequest(minutes.signers, user) ? 'Un acta espera su firma' : 'Acta con firmas pendientes'
+          }
           detail={minutesRules.label(minutes)}
           onPress={() => router.push(`/minutes/${minutes.id}`)}
         />

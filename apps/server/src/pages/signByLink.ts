@@ -4,7 +4,7 @@ import { SignatureRequests, type RequestRow } from '../database/models';
 import { validate } from '../http/validate';
 import type { Origin, Scope, Services, Work } from '../services/context';
 import { holdFiles } from '../services/files/attachments';
-import { renderPreview, showsSignature } from '../services/files/images';
+import { showsSignature } from '../services/files/images';
 import { storeBytes } from '../services/files/store';
 import { hashJson } from '../services/hash';
 import { problems } from '../services/problem';
@@ -70,8 +70,7 @@ function spendOn(
 export async function signByLink(opened: OpenLink, form: unknown, origin: Origin): Promise<boolean> {
   const { name, rut, signature, seen } = validate(signatureForm, form);
   const bytes = Buffer.from(signature.slice(PNG_PREFIX.length), 'base64');
-  const drawn = await renderPreview(bytes).then(showsSignature, () => false);
-  if (!drawn) throw problems.invalid(EMPTY_SIGNATURE_MESSAGE, 'signature');
+  if (!(await showsSignature(bytes))) throw problems.invalid(EMPTY_SIGNATURE_MESSAGE, 'signature');
   return spendOn(opened, name, async (work, locked) => {
     const content = await contentFor(work, locked.request, locked.row);
     if (seen && seen !== hashJson(content.facts))

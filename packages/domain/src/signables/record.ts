@@ -125,3 +125,10 @@ export const signableQuerySchema = listQuerySchema.shape({
   workerId: field.id(),
 });
 export type SignableQuery = InferType<typeof signableQuerySchema>;
+
+export function findOwnPendingRequest<Request extends Pick<SignatureRequest, 'signerEmail' | 'signedAt'>>(
+  requests: Request[],
+  { email }: { email: string },
+): Request | undefined {
+  return requests.find(({ signerEmail, signedAt }) => signerEmail === email && !signedAt);
+}

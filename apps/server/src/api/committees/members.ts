@@ -32,16 +32,16 @@ async function seat(call: WriteCall, member: MemberRow): Promise<string> {
 }
 
 /** Links each seat that has a worker and no user to the organization's user with that worker's e-mail address, unless workers share it. */
-export async function linkSeatsByEmail(work: Work, only: { memberId: string } | { userId: string }): Promise<void> {
+export async function linkSeatsByEmail(work: Work, filter: { memberId: string } | { userId: string }): Promise<void> {
   const linkedSeats = await sql<CommitteeMember>(
     work,
     `UPDATE committee_members AS seat SET user_id = users.id FROM workers, users
      WHERE seat.org_id = $orgId AND seat.user_id IS NULL AND workers.id = seat.worker_id
-       AND users.org_id = $orgId AND users.email = workers.email AND ${'userId' in only ? 'users.id = $userId' : 'seat.id = $memberId'}
+       AND users.org_id = $orgId AND users.email = workers.email AND ${'userId' in filter ? 'users.id = $userId' : 'seat.id = $memberId'}
        AND NOT EXISTS (SELECT FROM workers AS other WHERE other.company_id = workers.company_id AND other.email = workers.email AND other.id <> workers.id)
        AND NOT EXISTS (SELECT FROM committee_members WHERE committee_id = seat.committee_id AND user_id = users.id)
      RETURNING seat.id, committee_id AS "committeeId", worker_id AS "workerId", user_id AS "userId", side, kind, office, workers.name`,
-    { orgId: work.orgId, ...only },
+    { orgId: work.orgId, ...filter },
   );
   for (const { committeeId, name, ...linkedSeat } of linkedSeats)
     work.log('committee', committeeId, 'seat_linked', { name, seat: linkedSeat });
@@ -54,7 +54,14 @@ export async function addMember(call: WriteCall, { input }: Arguments<MemberInpu
 }
 
 export async function editMember(call: WriteCall, { id, input }: Arguments<Partial<MemberInput>>): Promise<string> {
-  return seat(call, (await findOwned(call, CommitteeMembers, id)).set(input));
+  const member = await findOwned(call, CommitteeMembers, id);
+  const isWorkerReplaced = Boolean(member.workerId && input.workerId && input.workerId !== member.workerId);
+  member.set(input);
+  // The previous holder's user must not keep the seat.
+  if (isWorkerReplaced && !member.changed('userId')) member.userId = null;
+  await seat(call, member);
+  if (isWorkerReplaced) await linkSeatsByEmail(call, { memberId: id });
+  return id;
 }
 
 export async function removeMember(call: WriteCall, { id }: Arguments): Promise<void> {

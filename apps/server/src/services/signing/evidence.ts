@@ -108,6 +108,6 @@ export function evidenceSection(evidence: Evidence): Content[] {
     columns: [{ label: 'Firma electrónica simple' }],
     rows: rows.map((stack) => [stack]),
   });
-  const closing = { id: SIGNATURES_ID, stack: [signatureTable] };
-  return evidence.photoKeys.length > 0 ? [listPhotoHashes(evidence), closing] : [closing];
+  const signatureBlock = { id: SIGNATURES_ID, stack: [signatureTable] };
+  return evidence.photoKeys.length > 0 ? [listPhotoHashes(evidence), signatureBlock] : [signatureBlock];
 }

@@ -1,4 +1,12 @@
-import { channelLabels, daysFromNow, formatInstant, limits, signableRules, type Channel } from '@treile/domain';
+import {
+  channelLabels,
+  daysFromNow,
+  formatInstant,
+  limits,
+  signableRules,
+  type Channel,
+  type Signer,
+} from '@treile/domain';
 import { Companies, SignatureRequests, type RequestRow, type SignableRow } from '../../database/models';
 import { now } from '../../database/table';
 import type { Scope, Work } from '../context';
@@ -43,6 +51,12 @@ export const remindSigner: Job = {
   run: (scope, id) => deliver(scope, id, 'Recordatorio de firma'),
 };
 
+/** A committee seat keeps its signer id when it passes to someone else, so the id alone does not identify the person. */
+function isSamePerson(signer: Signer, request: RequestRow): boolean {
+  if (signer.id !== request.id || signer.workerId !== request.workerId) return false;
+  return signer.workerId !== null || signer.signerName === request.signerName;
+}
+
 /** Gives unsigned requests seven more days, and their signers' present addresses. One who declined is asked again. */
 export async function reopenRequests(
   work: Work,
@@ -53,7 +67,7 @@ export async function reopenRequests(
   const signers = await kind.signers(work, row);
   for (const request of requests) {
     if (request.state === 'signed') throw problems.conflict('already_signed', 'Esta persona ya firmó.');
-    const signer = signers.find(({ id }) => id === request.id) ?? request;
+    const signer = signers.find((candidate) => isSamePerson(candidate, request)) ?? request;
     request.set({
       ...pick(signer, ['signerRut', 'signerEmail', 'signerPhone']),
       state: 'pending',

@@ -1,9 +1,10 @@
+import { readFile } from 'node:fs/promises';
 import { EMPTY_SIGNATURE_MESSAGE, type EntityType, type SignedContent, type SignInput } from '@treile/domain';
 import { Users, type FileRow } from '../../database/models';
 import type { Signable, WriteCall } from '../context';
 import { attachImages } from '../files/attachments';
 import { showsSignature } from '../files/images';
-import { ensurePreview } from '../files/previews';
+import { filePath } from '../files/store';
 import { problems } from '../problem';
 import { lockOwned, updateRecord } from '../records';
 import { acceptContent } from './acceptContent';
@@ -33,7 +34,7 @@ export async function attachDrawing(
   signatureKey: string,
 ): Promise<FileRow> {
   const [drawing] = await attachImages(call, kind, recordId, [signatureKey]);
-  if (!drawing || !(await showsSignature(await ensurePreview(call.services, drawing))))
+  if (!drawing || !(await showsSignature(await readFile(filePath(call.services, drawing)))))
     throw problems.invalid(EMPTY_SIGNATURE_MESSAGE, 'signatureKey');
   return drawing;
 }
