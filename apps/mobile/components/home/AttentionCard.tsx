@@ -10,7 +10,6 @@ interface AttentionCardProps {
 }
 
 const kindIcons: Record<AttentionKind, IconName> = {
-  urgentSteps: 'accident',
   alert: 'alert',
   claim: 'clock',
   finding: 'finding',
@@ -18,24 +17,21 @@ const kindIcons: Record<AttentionKind, IconName> = {
   programme: 'programme',
   evaluation: 'programme',
   committee: 'people',
-  registration: 'people',
-  uninformed: 'notice',
   matrix: 'table',
   document: 'file',
-  declined: 'sign',
   signature: 'sign',
   ppe: 'ppe',
 };
 
 export function AttentionCard({ line }: AttentionCardProps): ReactElement {
-  const { kind, title, path } = line;
+  const { kind, title, label, path } = line;
   const { text, late } = describeDue(line, useMinute());
   return (
     <LinkCard
       icon={kindIcons[kind]}
-      tone={late || kind === 'alert' || kind === 'urgentSteps' ? 'danger' : 'warning'}
+      tone={late || kind === 'alert' ? 'danger' : 'warning'}
       title={title}
-      detail={dotted(attentionKinds[kind].label, text)}
+      detail={dotted(label ?? attentionKinds[kind].label, text)}
       onPress={() => openPath(path)}
     />
   );

@@ -25,7 +25,7 @@ export function AttentionScreen(): ReactElement {
             action={count > lines.length && { label: 'Ver todo', onPress: () => openPath(attentionKinds[kind].list) }}
           >
             {lines.map((line) => (
-              <AttentionCard key={line.path + line.title} line={line} />
+              <AttentionCard key={line.path + line.title + line.label} line={line} />
             ))}
           </Section>
         ))}

@@ -27,7 +27,10 @@ export function AttentionSummary(): ReactElement | null {
     >
       <Row wrap gap={desktop ? 12 : 8}>
         {shown.map((line) => (
-          <View key={line.kind + line.path + line.title} style={{ flexGrow: 1, flexBasis: desktop ? '45%' : '100%' }}>
+          <View
+            key={line.kind + line.path + line.title + line.label}
+            style={{ flexGrow: 1, flexBasis: desktop ? '45%' : '100%' }}
+          >
             <AttentionCard line={line} />
           </View>
         ))}

@@ -3,23 +3,15 @@ import { chileDay, describeDeadline, type Day, type Instant } from '../dates';
 
 /** In the order in which they are shown. `list` is the screen that has all of a kind. */
 export const attentionKinds = {
-  urgentSteps: { label: 'Falta suspender o avisar a la autoridad', heading: 'Accidentes graves', list: '/accidents' },
   alert: { label: 'Alerta sin atender', heading: 'Alertas sin atender', list: '/alerts?state=open' },
-  claim: { label: 'Sin folio', heading: 'DIAT y DIEP por enviar', list: '/accidents' },
+  claim: { label: 'Sin folio', heading: 'Accidentes por informar', list: '/accidents' },
   finding: { label: 'Hallazgo', heading: 'Hallazgos vencidos', list: '/findings?state=overdue' },
   inspection: { label: 'Inspección', heading: 'Inspecciones programadas', list: '/inspection-schedules' },
   programme: { label: 'Falta su programa aprobado', heading: 'Matrices sin programa', list: '/work-programmes' },
   evaluation: { label: 'Evaluación del programa', heading: 'Programas por evaluar', list: '/work-programmes' },
-  committee: { label: 'Vigencia del comité', heading: 'Comités por renovar', list: '/committees' },
-  registration: {
-    label: 'Registro en la Dirección del Trabajo',
-    heading: 'Comités por registrar',
-    list: '/committees',
-  },
-  uninformed: { label: 'DS 44, art. 15', heading: 'Información de riesgos', list: '/risk-notices' },
+  committee: { label: 'Vigencia del comité', heading: 'Comités por registrar o renovar', list: '/committees' },
   matrix: { label: 'Revisión de la matriz', heading: 'Matrices por revisar', list: '/iper-matrices' },
   document: { label: 'Revisión del documento', heading: 'Documentos por revisar', list: '/documents' },
-  declined: { label: 'No quiso firmar', heading: 'Firmas rechazadas', list: '/signature-requests' },
   signature: { label: 'Faltan firmas', heading: 'Registros por firmar', list: '/signature-requests' },
   ppe: { label: 'Reposición de EPP', heading: 'EPP por reponer', list: '/ppe-replacements' },
 } as const;
@@ -28,6 +20,8 @@ export type AttentionKind = keyof typeof attentionKinds;
 export interface AttentionLine {
   kind: AttentionKind;
   title: string;
+  /** What is pending, where the kind's own label does not say it. */
+  label: string | null;
   /** The record's screen. */
   path: string;
   dueOn: Day | null;
