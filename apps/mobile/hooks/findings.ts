@@ -68,12 +68,12 @@ export async function recordObservation(input: ObservationInput): Promise<string
   return id;
 }
 
-export async function withdrawAction({ id, sourceId }: Finding): Promise<void> {
-  const message = 'Sale de la investigación y de los hallazgos. Queda registrado.';
-  if (!(await confirm({ title: '¿Retirar esta medida?', message, accept: 'Sí, retirar', destructive: true }))) return;
+export async function withdrawFinding({ id }: Finding): Promise<void> {
+  const message = 'Dejará de figurar, sin contar como corregido. Queda registrado.';
+  if (!(await confirm({ title: '¿Retirar este hallazgo?', message, accept: 'Sí, retirar', destructive: true }))) return;
   await sendFirst(id);
   await saveOnline('findings', 'delete', `/findings/${id}`);
-  goBack(`/accidents/${sourceId}`);
+  goBack('/findings');
 }
 
 export function editFinding(finding: Finding, edit: FindingEdit): Promise<void> {

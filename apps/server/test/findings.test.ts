@@ -162,3 +162,12 @@ test('editing a template changes no audit that has started', async () => {
     items: audit.items,
   });
 });
+
+test('a finding that was recorded by itself can be withdrawn', async () => {
+  const { admin } = server;
+  const { id: companyId } = await createCompany(admin);
+  const assignment = { severity: 'low', ownerId: admin.user.id, dueDate: '2027-02-01' };
+  const { id } = await admin.post('/findings/observations', { ...assignment, companyId, description: 'Cable suelto' });
+  await admin.delete(`/findings/${id}`);
+  expect((await admin.get(`/findings?companyId=${companyId}`)).items).toEqual([]);
+});

@@ -105,6 +105,11 @@ export function buildObservedFinding(id: string, input: ObservationInput): Raise
   return { ...input, id, origin: id, sourceType: 'observation', sourceId: input.companyId, requirement: '' };
 }
 
+/** Findings from other sources are withdrawn by editing the source. */
+export function canWithdrawFinding(sourceType: FindingSource): boolean {
+  return sourceType === 'investigation' || sourceType === 'observation';
+}
+
 export const findingEditSchema = editOf(assignmentSchema).shape({
   state: field.choice({ open: true, in_progress: true }),
 });

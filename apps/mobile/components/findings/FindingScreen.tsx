@@ -1,4 +1,13 @@
-import { can, chileDay, dotted, formatDay, formatInstant, type FindingSource, type Permission } from '@treile/domain';
+import {
+  can,
+  canWithdrawFinding,
+  chileDay,
+  dotted,
+  formatDay,
+  formatInstant,
+  type FindingSource,
+  type Permission,
+} from '@treile/domain';
 import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Divider } from 'react-native-paper';
@@ -16,7 +25,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useUser } from '@/hooks/account';
 import { useNames } from '@/hooks/companies';
-import { commentOnFinding, editFinding, reopenFinding, withdrawAction } from '@/hooks/findings';
+import { commentOnFinding, editFinding, reopenFinding, withdrawFinding } from '@/hooks/findings';
 import { useRecord } from '@/hooks/records';
 import { AssignmentDialog } from './AssignmentDialog';
 import { CloseFindingDialog } from './CloseFindingDialog';
@@ -62,11 +71,11 @@ export function FindingScreen(): ReactElement {
         mayEdit && closedAt !== null && { label: 'Reabrir', icon: 'retry', onPress: () => reopenFinding(finding) },
         mayEdit &&
           !closedAt &&
-          finding.sourceType === 'investigation' && {
-            label: 'Retirar la medida',
+          canWithdrawFinding(finding.sourceType) && {
+            label: 'Retirar el hallazgo',
             icon: 'delete',
             destructive: true,
-            onPress: () => withdrawAction(finding),
+            onPress: () => withdrawFinding(finding),
           },
         source &&
           can(user.role, source.permission) && {

@@ -6,16 +6,16 @@ import type { FieldBinding } from '@/hooks/form';
 
 interface OwnerFieldProps extends FieldBinding<string> {
   /** Makes the owner optional, and is the label of choosing none. */
-  none?: string;
+  emptyOptionLabel?: string;
 }
 
-export function OwnerField({ none, ...binding }: OwnerFieldProps): ReactElement {
+export function OwnerField({ emptyOptionLabel, ...binding }: OwnerFieldProps): ReactElement {
   const people = useActivePeople();
   return (
     <SearchSelectField
       label="Responsable"
       hint={people.length === 1 ? 'Para asignar a otra persona, invítela en Ajustes › Usuarios y roles.' : undefined}
-      options={[...(none ? [{ value: '', label: none }] : []), ...namedOptions(people)]}
+      options={[...(emptyOptionLabel ? [{ value: '', label: emptyOptionLabel }] : []), ...namedOptions(people)]}
       {...binding}
     />
   );

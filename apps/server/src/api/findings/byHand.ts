@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   buildObservedFinding,
+  canWithdrawFinding,
   findingFrom,
   furthestState,
   type FindingInput,
@@ -52,11 +53,11 @@ export async function raiseFinding(call: WriteCall, { input }: Arguments<Finding
   return id;
 }
 
-export async function withdrawAction(call: WriteCall, { id }: Arguments): Promise<void> {
+export async function withdrawFinding(call: WriteCall, { id }: Arguments): Promise<void> {
   const { sourceType, sourceId } = await findOwned(call, Findings, id);
-  if (sourceType !== 'investigation')
-    throw problems.conflict('has_source', 'Solo se retiran así las medidas de una investigación.');
-  await investigate(call, sourceId);
+  if (!canWithdrawFinding(sourceType))
+    throw problems.conflict('has_source', 'Este hallazgo se retira desde el registro que lo originó.');
+  if (sourceType === 'investigation') await investigate(call, sourceId);
   const action = await lockOwned(call, Findings, id);
   await updateRecord(call, 'finding', action, { withdrawnAt: action.withdrawnAt ?? call.deviceAt }, 'withdrawn');
 }

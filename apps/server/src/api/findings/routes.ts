@@ -11,7 +11,7 @@ import { read, write } from '../../http/endpoint';
 import { whoeverFinds } from '../../services/access';
 import type { ApiModule } from '../module';
 import { mailAssignments } from './assignmentMail';
-import { raiseFinding, recordObservation, withdrawAction } from './byHand';
+import { raiseFinding, recordObservation, withdrawFinding } from './byHand';
 import { exportFindings } from './exportFindings';
 import { closeFinding, commentOnFinding, editFinding, reopenFinding } from './followUp';
 import { logOverdueFindings } from './overdue';
@@ -46,7 +46,7 @@ export const findings: ApiModule = {
       status: 201,
       run: recordObservation,
     }),
-    write({ ...working, method: 'delete', path: '/findings/:id', permission: 'findings.edit', run: withdrawAction }),
+    write({ ...working, method: 'delete', path: '/findings/:id', permission: 'findings.edit', run: withdrawFinding }),
     write({ ...working, method: 'patch', path: '/findings/:id', schema: findingEditSchema, run: editFinding }),
     write({ ...working, path: '/findings/:id/comments', schema: commentSchema, run: commentOnFinding }),
     write({ ...working, path: '/findings/:id/close', schema: closeFindingSchema, run: closeFinding }),
