@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { logIn, uniqueEmail } from '../support/client';
 import { publishFor, unzip } from '../support/inspection';
 import { SIGNER_RUT } from '../support/records';
-import { mailedLink, submitLink } from '../support/signing';
+import { createTraining, mailedLink, submitLink } from '../support/signing';
 import { createDocument, createWorker } from '../support/workforce';
 import { expect, test } from './fixtures';
 import {
@@ -181,4 +181,21 @@ test('signing with an empty pad scrolls the pad into view', async ({ page, admin
   await button(page, 'Firmar aquí').click();
   await button(page, 'Firmar').click();
   await expect(text(page, 'Dibuje su firma')).toBeInViewport();
+});
+
+test('starting the first day again from the roster resumes it and creates no records', async ({
+  page,
+  admin,
+  company,
+}) => {
+  await publishFor(admin, company, 'Soldador');
+  const worker = await createWorker(admin, company, { position: 'Soldador' });
+  await createTraining(admin, company, [worker], { kind: 'induction' });
+  await openAs(page, admin, company, '/workers');
+  await pressAction(page, 'Primer día');
+  await button(page, 'Empezar a firmar').click();
+  await signTurn(page, 'Firma 1 de 1');
+  await expect(text(page, '1 firma guardada.')).toBeVisible();
+  await waitUntilSent(page);
+  expect((await admin.get(`/training-sessions?companyId=${company.id}`)).items).toMatchObject([{ state: 'signed' }]);
 });

@@ -1,8 +1,18 @@
-import type { SignableKind, SignableRecord, TrainingSession, Worker } from '@treile/domain';
+import {
+  documentInForce,
+  type SignableKind,
+  type SignableRecord,
+  type TrainingSession,
+  type Worker,
+} from '@treile/domain';
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { today } from '@/services/clock';
 import { enqueue } from '@/services/queue/enqueue';
 import { collectionOf } from '@/services/writes/signables';
+import { useCompanyId } from './companies';
+import { handOut, prepareNotices, useHandouts, usePublishedMatrices, type NoticeDraft } from './notices';
+import { deliverKit, itemsIn, useCatalogue, type Kit } from './ppe';
 import { useLocalRecords } from './records';
 
 /** One worker's signature on one record. */
@@ -14,29 +24,32 @@ export interface SignatureTurn {
 
 const INDUCTION_TOPIC = 'Inducción de seguridad y salud';
 
-function usePendingTurns(kind: SignableKind, workerId: string): SignatureTurn[] {
+function usePendingTurns(kind: SignableKind): SignatureTurn[] {
   const records: SignableRecord[] = useLocalRecords(collectionOf(kind));
+  const companyId = useCompanyId();
   return records
+    .filter((record) => record.companyId === companyId)
     .filter(
-      ({ state, signers }) =>
-        state !== 'signed' && signers.some((signer) => signer.workerId === workerId && !signer.signedAt),
+      (record) =>
+        record.state !== 'signed' && (kind !== 'training_session' || (record as TrainingSession).kind === 'induction'),
     )
-    .filter((record) => kind !== 'training_session' || (record as TrainingSession).kind === 'induction')
-    .map(({ id }) => ({ kind, recordId: id, workerId }));
+    .flatMap(({ id, signers }) =>
+      signers.flatMap(({ workerId, signedAt }) => (workerId && !signedAt ? { kind, recordId: id, workerId } : [])),
+    );
 }
 
-/** The first-day records that exist and that the worker has not signed yet. */
-export function usePendingFirstDayTurns(workerId: string): SignatureTurn[] {
+/** The signatures that are missing from first-day records of the current company. */
+export function usePendingFirstDayTurns(): SignatureTurn[] {
   return [
-    ...usePendingTurns('risk_notice', workerId),
-    ...usePendingTurns('document_receipt', workerId),
-    ...usePendingTurns('ppe_delivery', workerId),
-    ...usePendingTurns('training_session', workerId),
+    ...usePendingTurns('risk_notice'),
+    ...usePendingTurns('document_receipt'),
+    ...usePendingTurns('ppe_delivery'),
+    ...usePendingTurns('training_session'),
   ];
 }
 
 /** One session for the whole `crew`. It has a site only if all of them share one. */
-export async function createInduction(
+async function createInduction(
   companyId: string,
   crew: Worker[],
   details: Pick<TrainingSession, 'instructor' | 'hours'>,
@@ -58,4 +71,54 @@ export async function createInduction(
     },
   );
   return id;
+}
+
+interface FirstDayInput extends Pick<TrainingSession, 'instructor' | 'hours'> {
+  notice: NoticeDraft;
+  kit: Kit;
+}
+
+/**
+ * Returns a function that queues a crew's first-day records and lists the signatures to take, worker by worker. A worker
+ * with an unsigned induction resumes their pending signatures and gets no new records.
+ */
+export function usePrepareFirstDay(): (crew: Worker[], input: FirstDayInput) => Promise<SignatureTurn[]> {
+  const companyId = useCompanyId();
+  const matrices = usePublishedMatrices();
+  const catalogue = useCatalogue();
+  const regulation = documentInForce(useHandouts(), 'internal_regulation');
+  const pendingTurns = usePendingFirstDayTurns();
+  // Kept across attempts, so that saving again after a failure creates no duplicates.
+  const [createdTurns] = useState(() => new Map<string, SignatureTurn>());
+
+  async function createOnce(
+    kind: SignableKind,
+    { id: workerId }: Worker,
+    createRecord: () => Promise<string>,
+  ): Promise<void> {
+    const key = `${kind}/${workerId}`;
+    if (!createdTurns.has(key)) createdTurns.set(key, { kind, workerId, recordId: await createRecord() });
+  }
+
+  return async (crew, { notice, kit, ...induction }) => {
+    const isResuming = (worker: Worker): boolean =>
+      pendingTurns.some(({ kind, workerId }) => kind === 'training_session' && workerId === worker.id);
+    const newcomers = crew.filter((worker) => !isResuming(worker));
+    const createNotice = matrices.length > 0 ? prepareNotices(matrices, newcomers, notice) : undefined;
+    for (const worker of newcomers) {
+      if (createNotice) await createOnce('risk_notice', worker, () => createNotice(worker));
+      if (regulation) await createOnce('document_receipt', worker, () => handOut(regulation, worker));
+      if (itemsIn(kit, catalogue).length > 0)
+        await createOnce('ppe_delivery', worker, () => deliverKit(worker, kit, catalogue, today()));
+    }
+    const inductionId = newcomers.length > 0 ? await createInduction(companyId, newcomers, induction) : '';
+    return crew.flatMap((worker): SignatureTurn[] => {
+      const isOwn = ({ workerId }: SignatureTurn): boolean => workerId === worker.id;
+      if (isResuming(worker)) return pendingTurns.filter(isOwn);
+      return [
+        ...[...createdTurns.values()].filter(isOwn),
+        { kind: 'training_session', workerId: worker.id, recordId: inductionId },
+      ];
+    });
+  };
 }

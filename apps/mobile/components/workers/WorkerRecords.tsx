@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { SigningBadges } from '@/components/signing/SigningBadges';
 import type { SignableListing } from '@/components/signing/SignableList';
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { Button, type Actions } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { LinkCard } from '@/components/ui/LinkCard';
@@ -32,6 +33,9 @@ export function WorkerRecords<Of extends SignableRecord>({
       )}
       {items.map((record) => {
         const described = describe(record);
+        const awaitsOthers =
+          record.state !== 'signed' &&
+          record.signers.some(({ workerId, signedAt }) => workerId === worker.id && signedAt);
         return (
           <LinkCard
             key={record.id}
@@ -41,7 +45,7 @@ export function WorkerRecords<Of extends SignableRecord>({
             onPress={() => router.push(`/${rules.collection}/${record.id}` as Href)}
           >
             <Column gap={4} style={{ alignItems: 'flex-end' }}>
-              <SigningBadges record={record} />
+              {awaitsOthers ? <Badge label="Firmó" tone="success" /> : <SigningBadges record={record} />}
             </Column>
           </LinkCard>
         );

@@ -31,7 +31,7 @@ export function WorkerScreen(): ReactElement {
   const { record: worker, ...loading } = useRecord('workers', id);
   const mayShare = useCan('readiness.share');
   const nameOf = useNames();
-  const pendingTurns = usePendingFirstDayTurns(id);
+  const pendingTurns = usePendingFirstDayTurns().filter(({ workerId }) => workerId === id);
   const hasInduction = useSignables(trainingListing.rules, { workerId: id }).items.some(
     ({ kind }) => kind === 'induction',
   );
@@ -63,7 +63,7 @@ export function WorkerScreen(): ReactElement {
       actions={[{ label: 'Editar', icon: 'edit', onPress: () => setDialog('edit') }]}
       primary={active && (pendingTurns.length > 0 ? resumeSigning : !hasInduction && startFirstDay)}
       menu={[
-        active && hasInduction && pendingTurns.length === 0 && { ...startFirstDay, label: 'Repetir el primer día' },
+        active && (hasInduction || pendingTurns.length > 0) && startFirstDay,
         mayShare && {
           label: 'Carpeta de fiscalización',
           icon: 'folder',

@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import type { TableColumn } from '@/components/ui/TableRow';
 import { TwoLines } from '@/components/ui/TwoLines';
 import { useNames } from '@/hooks/companies';
+import { usePendingFirstDayTurns } from '@/hooks/firstDay';
 import { isBlank, useUrlFilters } from '@/hooks/lists';
 import { useWorkers } from '@/hooks/workers';
 import { FirstDayDialog } from './FirstDayDialog';
@@ -32,6 +33,9 @@ export function WorkersScreen(): ReactElement {
   const workers = useWorkers(filters);
   const nameOf = useNames();
   const [dialog, setDialog] = useState<'add' | 'firstDay'>();
+  const resumingWorkerIds = usePendingFirstDayTurns()
+    .filter(({ kind }) => kind === 'training_session')
+    .map(({ workerId }) => workerId);
   const close = (): void => setDialog(undefined);
   const add: Action = { label: 'Agregar persona', icon: 'add', onPress: () => setDialog('add') };
   const columns: TableColumn<Worker>[] = [
@@ -68,7 +72,7 @@ export function WorkersScreen(): ReactElement {
         }}
       />
       {dialog === 'add' && <WorkerDialog onClose={close} />}
-      {dialog === 'firstDay' && <FirstDayDialog workerIds={[]} onClose={close} />}
+      {dialog === 'firstDay' && <FirstDayDialog workerIds={resumingWorkerIds} onClose={close} />}
     </Screen>
   );
 }
