@@ -38,23 +38,43 @@ function positionText(origin: Point, width: number, scale: number, stack: Conten
   return { relativePosition: scalePoint(origin, scale), columns: [{ width: width * scale, stack, lineHeight: 1.05 }] };
 }
 
+function drawNodeText({ node, heading, x, y, width }: DiagramBox, scale: number): Content {
+  const { padding, font, labelFont } = diagramSizes;
+  return positionText({ x: x + padding, y: y + padding }, width - 2 * padding, scale, [
+    { text: heading, fontSize: labelFont * scale, color: ink.muted, bold: true, marginBottom: 2 },
+    { text: node.text, fontSize: font * scale },
+  ]);
+}
+
+function drawConnectorLabel(label: string, origin: Point, width: number, scale: number): Content {
+  return positionText(origin, width, scale, [
+    { text: label, fontSize: diagramSizes.labelFont * scale, color: ink.muted, alignment: 'center' },
+  ]);
+}
+
 const fullTextStyle: FigureStyle = {
   metrics: { boxWidth: 150, labelWidth: diagramSizes.label, columnGap: diagramSizes.label + 24, rowGap: 12 },
   minScale: 0.58,
   maxScale: 0.67,
-  drawText({ node, heading, label, x, y, width, height }, scale) {
-    const { padding, font, labelFont, label: labelWidth } = diagramSizes;
-    const caption = { fontSize: labelFont * scale, color: ink.muted };
-    return [
-      positionText({ x: x + padding, y: y + padding }, width - 2 * padding, scale, [
-        { ...caption, text: heading, bold: true, marginBottom: 2 },
-        { text: node.text, fontSize: font * scale },
-      ]),
-      positionText({ x: x - labelWidth, y: y + height / 2 + 3 }, labelWidth - 2, scale, [
-        { ...caption, text: label, alignment: 'center' },
-      ]),
-    ];
-  },
+  drawText: (box, scale) => [
+    drawNodeText(box, scale),
+    drawConnectorLabel(
+      box.label,
+      { x: box.x - diagramSizes.label, y: box.y + box.height / 2 + 3 },
+      diagramSizes.label - 2,
+      scale,
+    ),
+  ],
+};
+
+/** Fits six levels, by putting each connector's label below its cause. */
+const compactStyle: FigureStyle = {
+  ...fullTextStyle,
+  metrics: { boxWidth: 120, labelWidth: 2, columnGap: 26, rowGap: 32 },
+  drawText: (box, scale) => [
+    drawNodeText(box, scale),
+    drawConnectorLabel(box.label, { x: box.x, y: box.y + box.height + 2 }, box.width, scale),
+  ],
 };
 
 const numberedStyle: FigureStyle = {
@@ -128,7 +148,7 @@ function listNodes(heading: Content, nodes: CauseNode[]): Content {
 /** The cause tree with its heading. If its texts do not fit one page, it is drawn with numbers and a table lists them. */
 export function treeFigure(nodes: CauseNode[]): Content[] {
   if (nodes.length === 0) return [];
-  const fullTextFigure = drawTree(nodes, fullTextStyle);
+  const fullTextFigure = drawTree(nodes, fullTextStyle) ?? drawTree(nodes, compactStyle);
   if (fullTextFigure) return [fullTextFigure];
   const numberedFigure = drawTree(nodes, numberedStyle);
   if (numberedFigure) return [numberedFigure, listNodes(block.subheading('Hechos del árbol'), nodes)];

@@ -4,7 +4,7 @@ import type { Content, ContentStack, ContentText, TDocumentDefinitions } from 'p
 export const SIGNATURES_ID = 'signatures';
 
 /** A heading stays with its text, and the signatures with the short block before them, such as a declaration. */
-function staysWithNext(block: Content, next: Content | undefined): boolean {
+function shouldKeepWithNext(block: Content, next: Content | undefined): boolean {
   if (next === undefined) return false;
   if ((block as ContentText).style === 'heading') return true;
   return (next as { id?: string }).id === SIGNATURES_ID && (block as ContentStack).unbreakable === true;
@@ -15,7 +15,7 @@ export function paginate(blocks: Content[]): Pick<TDocumentDefinitions, 'content
   const getId = (index: number): string => `block-${index}`;
   const nextIds = new Map(
     blocks.flatMap((block, index) =>
-      staysWithNext(block, blocks[index + 1]) ? [[getId(index), getId(index + 1)]] : [],
+      shouldKeepWithNext(block, blocks[index + 1]) ? [[getId(index), getId(index + 1)]] : [],
     ),
   );
   // Given a callback, pdfmake indexes every node of the document by page.
