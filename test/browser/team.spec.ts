@@ -129,3 +129,8 @@ test('documents are uploaded together into a folder, read in the app, and keep t
   await expect(page.frameLocator('iframe').getByRole('img', { name: /Página 1/ })).toBeVisible();
   expect(await downloadFrom(button(page, 'Descargar'))).toEqual({ name, bytes: pdf });
 });
+
+test('a role is redirected from a screen that it may not use', async ({ page, server, admin, company }) => {
+  await openAs(page, await createUser(server, admin, 'hr'), company, '/safekeeping');
+  await expect(page).toHaveURL('/');
+});

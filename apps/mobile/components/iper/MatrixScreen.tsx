@@ -42,7 +42,7 @@ export function MatrixScreen(): ReactElement {
         : action.onPress(),
   });
   const [lastVersion] = matrix.versions;
-  const isPublished = lastVersion !== undefined && matrix.updatedAt <= lastVersion.createdAt;
+  const isPublished = lastVersion !== undefined && !(matrix.updatedAt > lastVersion.createdAt);
   const publish =
     mayEdit && onceSaved({ label: 'Publicar versión', icon: 'seal', onPress: () => setDialog('publish') });
 

@@ -11,9 +11,9 @@ interface UnpublishedBarProps {
 
 /** Goes below the rows, so that its appearing on the first edit moves nothing. */
 export function UnpublishedBar({ publishAction }: UnpublishedBarProps): ReactElement {
-  const look = { backgroundColor: useColors().tones.info.soft, paddingLeft: useGutter() };
+  const themedStyle = { backgroundColor: useColors().tones.info.soft, paddingLeft: useGutter() };
   return (
-    <Row style={[styles.bar, look]}>
+    <Row style={[styles.bar, themedStyle]}>
       <AppText variant="small" tone="info" grow>
         Hay cambios sin publicar.
       </AppText>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { READING_WIDTH } from '@/constants/Layout';
 import { useDesktop, useGutter } from '@/hooks/appearance';
 import { Column } from './Column';
@@ -22,6 +22,8 @@ export function Page({ aside, narrow, children }: PageProps): ReactElement {
   const padding = { paddingHorizontal: useGutter(), paddingTop: desktop ? 0 : 16 };
   return (
     <ScrollView
+      // A page with no controls must still scroll with a keyboard.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.page, padding, narrow && styles.narrow]}
     >
