@@ -53,6 +53,8 @@ export async function startExpo({ HOST, PUBLIC_URL }: Settings): Promise<ExpoSer
     ready,
     ended,
     async webApp(request, response, next) {
+      // Only the production build has a service worker. An empty one keeps its registration from logging an error.
+      if (request.path === '/sw.js') return void response.type('js').end();
       // Fast Refresh evaluates code, which the server's policy forbids.
       response.removeHeader('Content-Security-Policy');
       await ready;

@@ -20,8 +20,9 @@ export function databaseUrl(serverUrl: string, name: string): string {
 export async function queryOnce<Row>(url: string, text: string, values?: unknown[]): Promise<Row[]> {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 20_000 });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
+    const reason = error.message.startsWith('SASL') ? 'it asks for a password' : error.message || error.code;
     throw new UnreachableDatabase(
-      `Cannot connect to PostgreSQL at ${new URL(url).host}: ${error.message || error.code}.\n` +
+      `Cannot connect to PostgreSQL at ${new URL(url).host}: ${reason}.\n` +
         'Start it, or set DATABASE_URL (postgres://user:password@host:5432) to a user who may create databases.',
       { cause: error },
     );
