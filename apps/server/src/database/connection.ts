@@ -12,7 +12,7 @@ const MIGRATION_LOCK = 16_744;
 /**
  * Applies the pending SQL files in order, all or none, with their names. The lock lets several processes start at once.
  */
-export async function migrate(db: Sequelize, upTo?: string): Promise<void> {
+export async function migrate(db: Sequelize): Promise<void> {
   await db.transaction(async (transaction) => {
     const run = async (sql: string, ...bind: string[]): Promise<unknown[]> =>
       (await db.query(sql, { transaction, bind: bind.length > 0 ? bind : undefined }))[0];
@@ -31,7 +31,7 @@ export async function migrate(db: Sequelize, upTo?: string): Promise<void> {
       },
       logger: undefined,
     });
-    await umzug.up(upTo ? { to: upTo } : {});
+    await umzug.up();
   });
 }
 

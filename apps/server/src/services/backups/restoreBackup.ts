@@ -1,5 +1,6 @@
 import { copyFile, mkdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import type { StorageLocations } from '../context';
 import { SHORT_LIVED } from '../files/looseFiles';
 import { filePath, isIntact } from '../files/store';
 import {
