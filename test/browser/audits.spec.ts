@@ -155,6 +155,27 @@ test('an eleventh photo and a file that is no image are refused, and the other p
   await expect(text(item(page, 1), '9 de 10')).toBeVisible();
 });
 
+test('a photo is enlarged by pinching @phone', async ({ page, admin, company }) => {
+  const audit = await createAudit(admin, { company });
+  await answerAudit(admin, audit, [{ itemId: 'item-1', photoKeys: [await admin.upload(await makePhoto(3))] }]);
+  await openAs(page, admin, company, `/audits/${audit.id}`);
+  await button(page, 'Ver foto 1').click();
+  const photo = dialog(page).getByRole('img', { name: 'Foto 1 de 1' });
+  const fittedWidth = (await photo.boundingBox())!.width;
+
+  const devTools = await page.context().newCDPSession(page);
+  const touchesApart = (distance: number) => [
+    { id: 0, x: 195 - distance / 2, y: 400 },
+    { id: 1, x: 195 + distance / 2, y: 400 },
+  ];
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: touchesApart(40) });
+  for (const distance of [80, 120, 160, 200, 240])
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: touchesApart(distance) });
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect.poll(async () => (await photo.boundingBox())!.width).toBeGreaterThan(1.5 * fittedWidth);
+  await inspect(page, 'photo-zoomed');
+});
+
 test('signing with an item unanswered leads to that item, however far down it is @phone', async ({
   page,
   admin,

@@ -1,5 +1,5 @@
 import { abridge, counted, dotted, layOutTree, nodeNumber, type CauseNode } from '@treile/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { WaitingScreen } from '@/components/shell/WaitingScreen';
@@ -15,6 +15,9 @@ import { enqueue } from '@/services/queue/enqueue';
 import { ActionDialog } from './ActionDialog';
 import { NodeDialog } from './NodeDialog';
 import { TreeDiagram } from './TreeDiagram';
+
+/** Since iOS 26 a drag to the right goes back from anywhere on the screen, which would interrupt a pan. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function CauseTreeScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -52,6 +55,7 @@ export function CauseTreeScreen(): ReactElement {
         selected && { label: 'Quitar el hecho', icon: 'delete', destructive: true, onPress: () => remove(selected) },
       ]}
     >
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <AboveList>
         <RefusalNotice recordId={id} />
       </AboveList>

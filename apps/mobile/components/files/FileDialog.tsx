@@ -3,8 +3,8 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Dialog } from '@/components/ui/Dialog';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { downloadAction, shareAction, type StoredFile } from './fileActions';
-import { FileImage } from './FileImage';
 import { PdfView } from './PdfView';
+import { ZoomableImage } from './ZoomableImage';
 
 interface FileDialogProps {
   file: StoredFile;
@@ -23,7 +23,7 @@ export function FileDialog({ file, onClose }: FileDialogProps): ReactElement {
       footer={<ButtonRow actions={[downloadAction(file)]} primary={shareAction(file)} />}
     >
       {isPdf && <PdfView file={file} />}
-      {isImage && <FileImage fileKey={file.fileKey} label={file.name} full fit="contain" style={{ flex: 1 }} />}
+      {isImage && <ZoomableImage fileKey={file.fileKey} label={file.name} />}
       {!isPdf && !isImage && <Placeholder icon="file" text="Este tipo de archivo se abre con otra aplicación." />}
     </Dialog>
   );

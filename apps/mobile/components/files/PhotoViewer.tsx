@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { confirm } from '@/services/confirm';
-import { FileImage } from './FileImage';
+import { ZoomableImage } from './ZoomableImage';
 
 interface PhotoViewerProps {
   photoKeys: string[];
@@ -41,7 +41,7 @@ export function PhotoViewer({ photoKeys, first, onRemove, onClose }: PhotoViewer
   );
   return (
     <Dialog title={title} size="full" onClose={onClose} footer={footer}>
-      <FileImage key={photoKey} fileKey={photoKey} label={title} full fit="contain" style={styles.fill} />
+      <ZoomableImage key={photoKey} fileKey={photoKey} label={title} />
     </Dialog>
   );
 }

@@ -1,5 +1,4 @@
 import type { Extent, Point } from '@treile/domain';
-import { Stack } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Card } from './Card';
@@ -14,8 +13,6 @@ interface PanZoomProps {
 }
 
 const ZOOM_STEP = 1.3;
-/** Since iOS 26 a drag to the right goes back from anywhere on the screen, which would interrupt a pan. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function PanZoom({ size, focus, children }: PanZoomProps): ReactElement {
   const [viewport] = useState(() => new Viewport());
@@ -29,7 +26,6 @@ export function PanZoom({ size, focus, children }: PanZoomProps): ReactElement {
   const transform = [...viewport.shift.getTranslateTransform(), { scale: viewport.scale }];
   return (
     <View style={styles.whole}>
-      <Stack.Screen options={SCREEN_OPTIONS} />
       <View
         style={styles.frame}
         onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
