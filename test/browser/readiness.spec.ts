@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { logIn, uniqueEmail } from '../support/client';
+import { logIn, uniqueEmail, type Account } from '../support/client';
 import { publishFor, unzip } from '../support/inspection';
-import { SIGNER_RUT } from '../support/records';
+import { SIGNER_RUT, type CompanyWithSite } from '../support/records';
 import { createTraining, mailedLink, submitLink } from '../support/signing';
 import { createDocument, createWorker } from '../support/workforce';
 import { expect, test } from './fixtures';
@@ -150,11 +150,7 @@ test('an interrupted first day resumes with the same records', async ({ page, ad
   await expect(text(page, /PDF (IRL|CAP)-/)).toHaveText([/IRL-0001/, /CAP-0001/]);
 });
 
-test('several new workers share one induction, which closes with the last signature', async ({
-  page,
-  admin,
-  company,
-}) => {
+async function startFirstDayForTwo(page: Page, admin: Account, company: CompanyWithSite) {
   await publishFor(admin, company, 'Soldador');
   for (const name of ['Berta Lagos', 'Carlos Paillal'])
     await createWorker(admin, company, { name, position: 'Soldador' });
@@ -164,6 +160,25 @@ test('several new workers share one induction, which closes with the last signat
   await page.getByRole('checkbox', { name: 'Todas (2)' }).click();
   await button(page, 'Listo: 2 personas').click();
   await button(page, 'Empezar a firmar').click();
+}
+
+test('skipping an absent worker leaves their signatures pending', async ({ page, admin, company }) => {
+  await startFirstDayForTwo(page, admin, company);
+  await inspect(page, 'first-day-skip');
+  await button(page, 'No está: pasar a la siguiente persona').click();
+  for (const title of ['3 de 4: Carlos', '4 de 4: Carlos']) await signTurn(page, title);
+  await expect(text(page, '2 firmas guardadas.')).toBeVisible();
+  await waitUntilSent(page);
+  const { items } = await admin.get(`/signature-requests?companyId=${company.id}`);
+  expect(items).toMatchObject([{ signerName: 'Berta Lagos' }, { signerName: 'Berta Lagos' }]);
+});
+
+test('several new workers share one induction, which closes with the last signature', async ({
+  page,
+  admin,
+  company,
+}) => {
+  await startFirstDayForTwo(page, admin, company);
   for (const title of ['1 de 4: Berta', '2 de 4: Berta', '3 de 4: Carlos', '4 de 4: Carlos'])
     await signTurn(page, title);
   await expect(text(page, '4 firmas guardadas.')).toBeVisible();

@@ -1,5 +1,6 @@
 import { signableRules, type SignatureRequest } from '@treile/domain';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
 import { contentFor, takeSignature, type Signing } from '@/hooks/signables';
 import { SignatureDialog } from './SignatureDialog';
 import { StatementView } from './StatementView';
@@ -7,10 +8,12 @@ import { StatementView } from './StatementView';
 interface SignerDialogProps extends Signing {
   signer: SignatureRequest;
   title?: string;
+  /** Leaves this signer's signatures pending and moves on to the next signer. */
+  onSkip?: () => void;
   onClose: () => void;
 }
 
-export function SignerDialog({ signer, title, onClose, ...signing }: SignerDialogProps): ReactElement {
+export function SignerDialog({ signer, title, onSkip, onClose, ...signing }: SignerDialogProps): ReactElement {
   const content = contentFor(signing, signer);
   const rut = content.parties[signer.workerId ?? '']?.rut ?? signer.signerRut;
   return (
@@ -20,6 +23,7 @@ export function SignerDialog({ signer, title, onClose, ...signing }: SignerDialo
       onSign={(signature) => takeSignature(signing, signer, signature)}
       onClose={onClose}
     >
+      {onSkip && <Button label="No está: pasar a la siguiente persona" kind="outlined" onPress={onSkip} />}
       <StatementView content={content} forSigner />
     </SignatureDialog>
   );
