@@ -91,6 +91,19 @@ test('a link is reminded once, replaced by resending, declined with a reason, as
   expect((await server.admin.get(path)).signers).toMatchObject([{ state: 'expired' }]);
 });
 
+test('the user who sent a link is mailed the reason for declining', async () => {
+  const sender = await createUser(server, server.admin, 'hr');
+  const [worker] = await createCrew(server.admin, company, 1);
+  await sender.post(`/ppe-deliveries/${(await createDelivery(server.admin, worker)).id}/send`);
+  const url = await mailedLink(server.inbox, worker);
+  await fetch(url, { method: 'POST', body: new URLSearchParams({ reason: 'No es mi talla' }) });
+  await jobsDone(server);
+  expect(server.inbox.mailsTo(sender.user.email).at(-1)).toMatchObject({
+    subject: `${worker.name} no quiso firmar`,
+    text: expect.stringContaining('Motivo: No es mi talla'),
+  });
+});
+
 test('with SMTP down a request shows as unsent and goes out later, and no token is in the database or the logs', async () => {
   const [worker] = await createCrew(server.admin, company, 1);
   const path = `/ppe-deliveries/${(await createDelivery(server.admin, worker)).id}`;

@@ -7,10 +7,12 @@ import { holdFiles } from '../services/files/attachments';
 import { showsSignature } from '../services/files/images';
 import { storeBytes } from '../services/files/store';
 import { hashJson } from '../services/hash';
+import { startJob } from '../services/jobs';
 import { problems } from '../services/problem';
 import { findAllOwned } from '../services/records';
 import { findLink, linkState, spendLink } from '../services/secretLinks';
 import { checkSignerRut, takeSignature } from '../services/signing/collect';
+import { mailDecline } from '../services/signing/declineMail';
 import { contentFor, lockRequest } from '../services/signing/requests';
 import { runWork } from '../services/timeline/work';
 
@@ -87,5 +89,6 @@ export function declineByLink(opened: OpenLink, form: unknown): Promise<boolean>
   return spendOn(opened, opened.request.signerName, async (work, { request }) => {
     await request.update({ state: 'declined', declineReason: reason }, { transaction: work.transaction });
     work.log(request.targetType, request.targetId, 'declined', { reason });
+    await startJob(work, mailDecline, request.id);
   });
 }

@@ -61,7 +61,8 @@ const sharedSentences: Record<string, (noun: string, data: TimelineData) => stri
   attached: (_noun, { photos }) => `adjuntó ${counted(Number(photos), 'foto')}`,
   signed: (noun) => `firmó ${noun}`,
   signature_taken: (_noun, { signerName }) => `tomó en su equipo la firma de ${String(signerName)}`,
-  link_sent: (_noun, { signerName }) => `pidió por enlace la firma de ${String(signerName)}`,
+  link_sent: (_noun, { signerName, own }) =>
+    own ? 'abrió su enlace de firma' : `pidió por enlace la firma de ${String(signerName)}`,
   declined: (_noun, { reason }) => `no quiso firmar: ${String(reason)}`,
   evaluated: (noun) => `evaluó ${noun}`,
   moved: (noun) => `movió ${noun}`,

@@ -17,6 +17,6 @@ export async function issueOwnSigningLink(call: Call, { id }: Arguments): Promis
   return runWork(call, call.user, async (work) => {
     const { request, row, kind } = await lockRequest(work, ownRequest.id);
     await reopenRequests(work, kind, row, [request]);
-    return issueDirectLink(work, request);
+    return issueDirectLink(work, request, { own: true });
   });
 }

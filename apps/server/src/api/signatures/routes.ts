@@ -17,6 +17,7 @@ import { problems } from '../../services/problem';
 import { outgoingMessages } from '../../services/rateLimit';
 import { findOwned } from '../../services/records';
 import { mailStatement } from '../../services/signing/collect';
+import { mailDecline } from '../../services/signing/declineMail';
 import {
   channelFor,
   issueDirectLink,
@@ -75,5 +76,5 @@ export const signatureRequests: ApiModule = {
       reply: async (call, { id }) => presentRequest(await findOwned(call, SignatureRequests, id)),
     }),
   ],
-  jobs: [sendLink, remindSigner, mailStatement],
+  jobs: [sendLink, remindSigner, mailStatement, mailDecline],
 };

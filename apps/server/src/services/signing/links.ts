@@ -78,9 +78,13 @@ export async function reopenRequests(
 }
 
 /** A link to hand over directly, for a reopened request. Links that were already sent stay valid. */
-export async function issueDirectLink(work: Work, request: RequestRow): Promise<{ url: string }> {
+export async function issueDirectLink(
+  work: Work,
+  request: RequestRow,
+  logData: { own?: true } = {},
+): Promise<{ url: string }> {
   await request.save({ transaction: work.transaction });
-  work.log(request.targetType, request.targetId, 'link_sent', { signerName: request.signerName });
+  work.log(request.targetType, request.targetId, 'link_sent', { signerName: request.signerName, ...logData });
   return { url: await signingUrl(work, request) };
 }
 
