@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import { appModules } from '@/constants/Modules';
 import { chooseCompany } from '@/services/session';
+import { useSession } from '@/stores/session';
 
 function startOverAt(href: Href): void {
   if (router.canDismiss()) router.dismissAll();
@@ -19,14 +20,19 @@ export function goBack(parent: Href): void {
   else router.replace(parent);
 }
 
-/** Starts afresh at Home, so that no screen or filter of the last company remains. */
+function isModulePath(path: string): boolean {
+  return appModules.some(({ href }) => href === path.split('?')[0]);
+}
+
+/** Starts at Home, so that no filter of the previous company remains. A first choice continues to the requested module. */
 export function enterCompany(companyId: string): void {
+  const { companyId: previousId, returnTo } = useSession.getState();
   chooseCompany(companyId);
-  startOverAt('/');
+  startOverAt(!previousId && isModulePath(returnTo) ? (returnTo as Href) : '/');
 }
 
 /** For a path that comes as data, which may or may not be a module's first screen. */
 export function openPath(path: string): void {
-  if (appModules.some(({ href }) => href === path.split('?')[0])) openModule(path as Href);
+  if (isModulePath(path)) openModule(path as Href);
   else router.push(path as Href);
 }

@@ -1,4 +1,4 @@
-import { Redirect, usePathname, useSegments } from 'expo-router';
+import { Redirect, useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { UserContext } from '@/contexts/UserContext';
 import { useSession } from '@/stores/session';
@@ -9,11 +9,17 @@ const Workspace = deferred('Workspace');
 export function SignedInLayout(): ReactElement {
   const user = useSession((state) => state.signIn?.user);
   const pathname = usePathname();
+  const segments: string[] = useSegments();
+  const queryEntries = Object.entries(useGlobalSearchParams<Record<string, string>>()).filter(
+    ([name, value]) => value && !segments.includes(`[${name}]`),
+  );
+  const href = queryEntries.length > 0 ? `${pathname}?${new URLSearchParams(queryEntries)}` : pathname;
   // Losing the user unmounts the screens, and the path then falls back to the root for a moment.
-  const inside = useSegments()[0] === '(app)' && (user !== undefined || pathname !== '/');
+  const inside = segments[0] === '(app)' && (user !== undefined || pathname !== '/');
   useEffect(() => {
-    if (inside) useSession.setState({ returnTo: pathname });
-  }, [inside, pathname]);
+    // The company picker is a step on the way to another screen.
+    if (inside && href !== '/companies') useSession.setState({ returnTo: href });
+  }, [inside, href]);
   if (!user) return <Redirect href="/sign-in" />;
   return (
     <UserContext value={user}>
