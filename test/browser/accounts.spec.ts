@@ -58,6 +58,27 @@ test('a company gets a logo and a corrected site, and its history says so', asyn
   expect(await admin.get(`/companies/${company.id}`)).toMatchObject({ workerCount: 1200, logoKey: expect.any(String) });
 });
 
+test('an archived site is no longer offered for a new audit @phone', async ({ page, admin, company }) => {
+  await admin.post('/sites', { companyId: company.id, name: 'Obra Lautaro', region: 'La Araucanía' });
+  await openAs(page, admin, company, `/companies/${company.id}`);
+  await page.getByRole('link', { name: 'Obra Lautaro' }).click();
+  await inspect(page, 'site-dialog');
+  await button(page, 'Archivar').click();
+  await expect(page.getByRole('link', { name: 'Obra Lautaro' })).toContainText('Archivado');
+  await inspect(page, 'archived-site');
+  await page.goto('/audits');
+  await button(page, 'Nueva auditoría').click();
+  await expect(dialog(page)).toContainText('Planta Temuco');
+  await expect(dialog(page)).not.toContainText('Obra Lautaro');
+});
+
+test('a link keeps its filters through signing in @phone', async ({ page, admin, company: _company }) => {
+  await page.goto(`/findings?ownerId=${admin.user.id}`);
+  await fill(page, { Correo: admin.user.email, Contraseña: PASSWORD });
+  await button(page, 'Ingresar').click();
+  await expect(page).toHaveURL(`/findings?ownerId=${admin.user.id}`);
+});
+
 test('a forgotten password is replaced through the e-mailed link @phone', async ({ page, server, admin, company }) => {
   await page.goto('/');
   await button(page, 'Olvidé mi contraseña').click();

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Company, CompanyInput, NameLookup, PartyLookup, Person, SiteInput, User } from '@treile/domain';
+import type { Company, CompanyInput, NameLookup, PartyLookup, Person, Site, SiteInput, User } from '@treile/domain';
 import { useMemo } from 'react';
 import { api } from '@/services/api';
 import { releaseFiles, uploadHeldFile } from '@/services/files';
 import { asking, keepCollections } from '@/services/keptRecords';
 import { FIELD_PACK_KEY } from '@/services/queryClient';
-import { createOrEdit, sendOnline } from '@/services/saveOnline';
+import { createOrEdit, sendOnline, type Method } from '@/services/saveOnline';
 import { noteSync, rememberUser } from '@/services/session';
 import { localRecord } from '@/stores/records';
 import { useSession } from '@/stores/session';
@@ -28,9 +28,14 @@ export function useCompany(): Company | undefined {
   return useLocalRecord('companies', useCompanyId());
 }
 
+/** The sites of `company` that are not archived, and `selectedId` even if it is. */
+export function listActiveSites(company: Company | undefined, selectedId?: string): Site[] {
+  return company?.sites.filter(({ id, archivedAt }) => !archivedAt || id === selectedId) ?? [];
+}
+
 /** The site that a form starts with: the last one picked, or the company's only one. */
 export function useUsualSiteId(): string {
-  const sites = useCompany()?.sites ?? [];
+  const sites = listActiveSites(useCompany());
   const lastId = useSession((state) => state.siteId);
   return sites.find(({ id }) => id === lastId || sites.length === 1)?.id ?? '';
 }
@@ -93,9 +98,17 @@ export async function saveCompany(input: CompanyInput, id?: string): Promise<Com
   return company;
 }
 
-export function saveSite(input: SiteInput, id?: string): Promise<{ id: string }> {
+function sendSiteWrite(companyId: string, method: Method, url: string, body: object): Promise<Site> {
   // A company carries its sites. The site is saved even if the signal drops before the company is read again.
   const rereadCompany = async (): Promise<void> =>
-    void (await fetchRecord('companies', input.companyId).catch(() => undefined));
-  return sendOnline(id ? 'patch' : 'post', id ? `/sites/${id}` : '/sites', input, rereadCompany);
+    void (await fetchRecord('companies', companyId).catch(() => undefined));
+  return sendOnline(method, url, body, rereadCompany);
+}
+
+export function saveSite(input: SiteInput, id?: string): Promise<Site> {
+  return sendSiteWrite(input.companyId, id ? 'patch' : 'post', id ? `/sites/${id}` : '/sites', input);
+}
+
+export function setSiteArchived({ id, companyId }: Site, archived: boolean): Promise<Site> {
+  return sendSiteWrite(companyId, 'post', `/sites/${id}/archive`, { archived });
 }

@@ -1,6 +1,13 @@
 import { expect, test } from 'vitest';
 import { register } from '../../../test/support/client';
-import { createCompany, createUser, randomRut, timelineOf } from '../../../test/support/records';
+import {
+  createAudit,
+  createCompany,
+  createSchedule,
+  createUser,
+  randomRut,
+  timelineOf,
+} from '../../../test/support/records';
 import { expectRefusal } from './refusal';
 import { smallJpeg } from './smallJpeg';
 import { useServer } from './useServer';
@@ -43,6 +50,19 @@ test("a company's sites come in alphabetical order, with names that differ beyon
   expect(await expectRefusal(repeated, 409, 'duplicate')).toHaveProperty('name');
   await expectRefusal(admin.raw('PATCH', `/sites/${site.id}`, { name: 'ñuñoa' }), 409, 'duplicate', 'este nombre');
   expect(await admin.patch(`/sites/${site.id}`, { region: "O'Higgins" })).toEqual({ ...site, region: "O'Higgins" });
+});
+
+test('an archived site still accepts an audit that was queued for it', async () => {
+  const company = await createCompany(server.admin);
+  const site = await server.admin.post(`/sites/${company.site.id}/archive`, { archived: true });
+  expect(site.archivedAt).toEqual(expect.any(String));
+  expect(await createAudit(server.admin, { company })).toMatchObject({ siteId: site.id });
+});
+
+test('a site with a recurring inspection cannot be archived', async () => {
+  const company = await createCompany(server.admin);
+  await createSchedule(server.admin, company);
+  await expectRefusal(server.admin.raw('POST', `/sites/${company.site.id}/archive`, { archived: true }), 409, 'in_use');
 });
 
 test('a logo is shared with colleagues, and can be removed', async () => {

@@ -31,6 +31,8 @@ export interface Example {
   foreign?: Record<string, number>;
   /** The request ends the caller's sign-in. */
   signsOut?: boolean;
+  /** A malformed value can be a valid new password, so malformed bodies are sent from another account. */
+  changesPassword?: boolean;
 }
 
 /** By route, as in `GET /audits/:id`. Each file in `routes/` exports one as `examples`. */

@@ -64,7 +64,10 @@ function entryCount() {
   return server.services.db.query('SELECT count(*) FROM timeline_entries WHERE actor_id IS NOT NULL', { plain: true });
 }
 
-function walk(route: Route, { allowed, hiddenFrom, request, newIds, foreign = {}, signsOut }: Example) {
+function walk(
+  route: Route,
+  { allowed, hiddenFrom, request, newIds, foreign = {}, signsOut, changesPassword }: Example,
+) {
   const success = route.status ?? 200;
   const build = async (organization: Organization, caller = organization.admin) =>
     (await request?.(organization, caller)) ?? {};
@@ -76,7 +79,8 @@ function walk(route: Route, { allowed, hiddenFrom, request, newIds, foreign = {}
     expect(allowed === 'public' ? [success, 400] : [401]).toContain(status);
   });
   test('gives no 500 for malformed input, and changes nothing when it refuses', async () => {
-    const caller = signsOut ? await logIn(server.url, ours.admin.user.email) : ours.admin;
+    const admin = changesPassword ? await register(server.url) : ours.admin;
+    const caller = signsOut ? await logIn(server.url, admin.user.email) : admin;
     const good = await build(ours, caller);
     const names = Object.keys(route.schema?.fields ?? {});
     if (route.method === 'get') {

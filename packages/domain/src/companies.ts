@@ -1,4 +1,5 @@
 import { object, type InferType } from 'yup';
+import type { Instant } from './dates';
 import { editOf, field } from './fields';
 import type { TimelineWording } from './timeline/entry';
 
@@ -26,6 +27,8 @@ export interface Site {
   companyId: string;
   name: string;
   region: string;
+  /** Forms stop offering an archived site. The server still accepts it, since queued work may name it. */
+  archivedAt: Instant | null;
 }
 
 export interface Company {

@@ -15,13 +15,18 @@ import { Touchable } from '@/components/ui/Touchable';
 import { TwoLines } from '@/components/ui/TwoLines';
 import { Waiting } from '@/components/ui/Waiting';
 import { useCan } from '@/hooks/account';
-import { useCompanies, useCompanyId } from '@/hooks/companies';
+import { listActiveSites, useCompanies, useCompanyId } from '@/hooks/companies';
 import { enterCompany } from '@/hooks/navigation';
 import { useReading } from '@/hooks/readings';
 import { CompanyDialog } from './CompanyDialog';
 import { CompanyLogo } from './CompanyLogo';
 
 const SEARCHABLE_FROM = 7;
+
+function describeCompany(company: Company): string {
+  const siteNames = listActiveSites(company).map(({ name }) => name);
+  return `${dotted(`RUT ${company.rut}`, counted(siteNames.length, 'centro'))}\n${siteNames.join(', ')}`.trim();
+}
 
 export function CompaniesScreen(): ReactElement {
   const companies = useCompanies();
@@ -39,8 +44,6 @@ export function CompaniesScreen(): ReactElement {
   useEffect(() => {
     if (!currentId && !adding && onlyCompanyId) enterCompany(onlyCompanyId);
   }, [currentId, adding, onlyCompanyId]);
-  const describe = ({ rut, sites }: Company): string =>
-    `${dotted(`RUT ${rut}`, counted(sites.length, 'centro'))}\n${sites.map(({ name }) => name).join(', ')}`.trim();
   const hint = add
     ? 'Agregue la primera empresa con la que va a trabajar.'
     : 'Aún no participa en ninguna empresa. Pida a quien le invitó que le asigne su puesto en el comité.';
@@ -69,7 +72,7 @@ export function CompaniesScreen(): ReactElement {
                 <CompanyLogo logoKey={company.logoKey} />
                 <Column gap={4} grow>
                   <Row>
-                    <TwoLines title={company.name} detail={describe(company)} />
+                    <TwoLines title={company.name} detail={describeCompany(company)} />
                   </Row>
                   <Row wrap>
                     {company.id === currentId && <Badge label="Actual" tone="info" />}

@@ -5,6 +5,7 @@ import { Screen } from '@/components/shell/Screen';
 import { WaitingScreen } from '@/components/shell/WaitingScreen';
 import { TimelineCard } from '@/components/timeline/TimelineCard';
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
 import { LinkCard } from '@/components/ui/LinkCard';
@@ -12,6 +13,7 @@ import { Page } from '@/components/ui/Page';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useCan } from '@/hooks/account';
+import { listActiveSites } from '@/hooks/companies';
 import { useRecord } from '@/hooks/records';
 import { CompanyDialog } from './CompanyDialog';
 import { CompanyLogo } from './CompanyLogo';
@@ -50,13 +52,15 @@ export function CompanyScreen(): ReactElement {
           {company.sites.length === 0 && (
             <AppText muted>Agregue las plantas, faenas u obras donde trabaja esta empresa.</AppText>
           )}
-          {company.sites.map((site) => (
+          {[...listActiveSites(company), ...company.sites.filter((site) => site.archivedAt)].map((site) => (
             <LinkCard
               key={site.id}
               title={site.name}
               detail={site.region}
               onPress={mayEdit ? () => setDialog({ site }) : undefined}
-            />
+            >
+              {site.archivedAt && <Badge label="Archivado" icon="archive" tone="neutral" />}
+            </LinkCard>
           ))}
         </Section>
       </Page>

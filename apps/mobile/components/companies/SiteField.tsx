@@ -4,7 +4,7 @@ import { Field } from '@/components/ui/Field';
 import { namedOptions } from '@/components/ui/options';
 import { SearchSelectField } from '@/components/ui/SearchSelectField';
 import { useCan } from '@/hooks/account';
-import { useCompany } from '@/hooks/companies';
+import { listActiveSites, useCompany } from '@/hooks/companies';
 import type { FieldBinding } from '@/hooks/form';
 import { rememberSite } from '@/services/session';
 import { SiteDialog } from './SiteDialog';
@@ -21,7 +21,7 @@ export function SiteField({ none, value, error, onChange }: SiteFieldProps): Rea
   const company = useCompany();
   const mayAdd = useCan('companies.edit');
   const [adding, setAdding] = useState(false);
-  const options = [...(none ? [{ value: '', label: none }] : []), ...namedOptions(company?.sites)];
+  const options = [...(none ? [{ value: '', label: none }] : []), ...namedOptions(listActiveSites(company, value))];
   const choose = (siteId: string): void => {
     if (siteId) rememberSite(siteId);
     onChange(siteId);

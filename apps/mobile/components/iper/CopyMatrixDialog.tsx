@@ -5,7 +5,7 @@ import { FormDialog } from '@/components/ui/FormDialog';
 import { namedOptions } from '@/components/ui/options';
 import { SearchSelectField } from '@/components/ui/SearchSelectField';
 import { TextField } from '@/components/ui/TextField';
-import { useCompanies } from '@/hooks/companies';
+import { listActiveSites, useCompanies } from '@/hooks/companies';
 import { useForm } from '@/hooks/form';
 import { sendFirst } from '@/services/queue/sender';
 import { saveOnline } from '@/services/saveOnline';
@@ -27,7 +27,7 @@ export function CopyMatrixDialog({ matrix, onClose }: CopyMatrixDialogProps): Re
       router.push(`/iper-matrices/${id}`);
     },
   });
-  const sites = companies.find(({ id }) => id === form.values.companyId)?.sites;
+  const sites = listActiveSites(companies.find(({ id }) => id === form.values.companyId));
   return (
     <FormDialog title="Copiar la matriz" form={form} submitLabel="Copiar" onClose={onClose}>
       <TextField label="Nombre" {...form.field('name')} />

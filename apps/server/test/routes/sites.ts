@@ -11,6 +11,10 @@ export const examples: Examples = {
       body: { id: randomUUID(), companyId: company.id, name: `Faena ${randomUUID()}`, region: 'Maule' },
     }),
   },
+  'POST /sites/:id/archive': {
+    allowed: prevention,
+    request: ({ company }) => ({ id: company.site.id, body: { archived: false } }),
+  },
   'PATCH /sites/:id': {
     allowed: prevention,
     request: ({ company }) => ({ id: company.site.id, body: { region: 'Ñuble' } }),

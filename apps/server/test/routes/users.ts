@@ -11,6 +11,7 @@ export const examples: Examples = {
   'PATCH /auth/me': { allowed: everyone },
   'POST /auth/password': {
     allowed: everyone,
+    changesPassword: true,
     request: () => ({ body: { currentPassword: PASSWORD, password: PASSWORD } }),
   },
   'GET /invites': { allowed: ['admin'], request: inCompany },

@@ -19,7 +19,7 @@ export function inVisibleCompany({ user, services }: Call, column: 'id' | 'compa
 }
 
 export function presentSite(site: SiteRow): Site {
-  return pick(site, ['id', 'companyId', 'name', 'region']);
+  return pick(site, ['id', 'companyId', 'name', 'region', 'archivedAt']);
 }
 
 async function presentCompanies(call: Call, rows: CompanyRow[]): Promise<Company[]> {

@@ -33,7 +33,8 @@ function getKindQueries(call: Call): Record<AttentionKind, string> {
     finding: `SELECT company_id, description, '/findings/' || id, due_date, NULL
       FROM findings WHERE progress <> 'closed' AND withdrawn_at IS NULL AND due_date < $today::date`,
     inspection: `SELECT sites.company_id, concat_ws(' · ', nullif(subject, ''), name), '/inspection-schedules', due_on, NULL
-      FROM inspection_schedules JOIN sites ON sites.id = site_id WHERE archived_at IS NULL AND due_on <= $today::date + ${DUE_SOON_DAYS}`,
+      FROM inspection_schedules JOIN sites ON sites.id = site_id
+      WHERE inspection_schedules.archived_at IS NULL AND due_on <= $today::date + ${DUE_SOON_DAYS}`,
     programme: `SELECT matrix.company_id, matrix.name, '/work-programmes', chile_day(published_at) + ${PROGRAMME_DAYS}, NULL
       FROM ${LAST_PUBLISHED} AND NOT EXISTS (SELECT FROM work_programmes WHERE matrix_version_id = last.id AND state = 'signed')`,
     evaluation: `SELECT company_id, matrix_name, '/work-programmes/' || id, due, NULL

@@ -1,4 +1,5 @@
 import {
+  archiveSchema,
   listQuerySchema,
   siteCreateSchema,
   siteEditSchema,
@@ -7,12 +8,21 @@ import {
   type Site,
   type SiteInput,
 } from '@treile/domain';
-import { Sites, type SiteRow } from '../../database/models';
+import { InspectionSchedules, Sites, type SiteRow } from '../../database/models';
 import { read, write, type Arguments } from '../../http/endpoint';
 import { whoeverFinds } from '../../services/access';
 import type { Call, WriteCall } from '../../services/context';
 import { listPage } from '../../services/listPage';
-import { createRecord, findOwned, lockOwned, onDuplicate, updateRecord } from '../../services/records';
+import { problems } from '../../services/problem';
+import {
+  archiving,
+  createRecord,
+  findAllOwned,
+  findOwned,
+  lockOwned,
+  onDuplicate,
+  updateRecord,
+} from '../../services/records';
 import { findCompany, inVisibleCompany, presentSite } from '../companies/queries';
 import type { ApiModule } from '../module';
 
@@ -45,6 +55,13 @@ async function editSite(call: WriteCall, { id, input }: Arguments<Partial<SiteIn
   await updateRecord(call, 'site', await lockOwned(call, Sites, id), input).catch(repeatedName);
 }
 
+async function archiveSite(call: WriteCall, args: Arguments<{ archived: boolean }>): Promise<void> {
+  const [schedule] = await findAllOwned(call, InspectionSchedules, { where: { siteId: args.id, archivedAt: null } });
+  if (schedule && args.input.archived)
+    throw problems.conflict('in_use', 'Este centro tiene una inspección programada. Termínela primero.');
+  await archiving('site', Sites)(call, args);
+}
+
 const editing = { permission: 'companies.edit', reply: readSite } as const;
 
 export const sites: ApiModule = {
@@ -53,6 +70,7 @@ export const sites: ApiModule = {
     read({ path: '/sites/:id', permission: 'companies.read', run: readSite }),
     write({ ...editing, method: 'post', path: '/sites', schema: siteCreateSchema, status: 201, run: createSite }),
     write({ ...editing, method: 'patch', path: '/sites/:id', schema: siteEditSchema, run: editSite }),
+    write({ ...editing, method: 'post', path: '/sites/:id/archive', schema: archiveSchema, run: archiveSite }),
   ],
   readers: { site: whoeverFinds(findSite) },
 };

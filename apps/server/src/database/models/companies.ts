@@ -10,5 +10,11 @@ export const Companies = defineTable('companies', {
 });
 export type CompanyRow = InstanceType<typeof Companies>;
 
-export const Sites = defineTable('sites', { ...owned, companyId: column.id, name: column.text, region: column.text });
+export const Sites = defineTable('sites', {
+  ...owned,
+  companyId: column.id,
+  name: column.text,
+  region: column.text,
+  archivedAt: column.instant.nullable(),
+});
 export type SiteRow = InstanceType<typeof Sites>;
