@@ -113,6 +113,20 @@ test('an oddly named matrix exports with numbers as numbers, "=" as text, a froz
   expect(xml).not.toContain('<f>');
 });
 
+test('a matrix that has not changed since publishing exports as that version', async () => {
+  const matrix = await publish(server.admin, await createMatrix(server.admin, company));
+  expect(readWorkbook(await exported(matrix))[1]?.rows).toContainEqual({ Dato: 'Versión', Detalle: '1' });
+});
+
+test('a matrix that changed after publishing exports as unpublished', async () => {
+  const matrix = await publish(server.admin, await createMatrix(server.admin, company));
+  await change(matrix, { rows: [{ ...risk(6), id: randomUUID() }] });
+  expect(readWorkbook(await exported(matrix))[1]?.rows).toContainEqual({
+    Dato: 'Versión',
+    Detalle: '2 (sin publicar)',
+  });
+});
+
 test('exporting and then importing gives the same rows', async () => {
   const words = fc.array(fc.stringMatching(/^[A-Za-z0-9ñÁ=+@<>&"';,_≥-]{1,8}$/), { minLength: 1, maxLength: 4 });
   const text = fc.tuple(words, fc.constantFrom(' ', '\n')).map(([parts, gap]) => parts.join(gap));

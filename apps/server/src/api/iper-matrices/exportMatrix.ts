@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   chileDay,
   controlKindLabels,
@@ -11,12 +12,12 @@ import {
   type IperVersion,
   type RiskLevel,
 } from '@treile/domain';
-import { IperMatrices, IperVersions } from '../../database/models';
+import { IperMatrices, IperVersions, type MatrixRow } from '../../database/models';
 import type { Arguments } from '../../http/endpoint';
 import type { Call, Scope } from '../../services/context';
 import { holdFiles } from '../../services/files/attachments';
 import type { Tone } from '../../services/pdf/theme';
-import { findOwned, pick } from '../../services/records';
+import { findAllOwned, findOwned, pick } from '../../services/records';
 import { buildCompanySheets } from '../../services/sheets/companySheets';
 import type { SheetCell, SheetSpec } from '../../services/sheets/sheet';
 import { storeWorkbook, type Export } from '../../services/sheets/storeWorkbook';
@@ -25,6 +26,8 @@ import { rowsOf } from './queries';
 
 type Exported = Pick<IperVersion, 'companyId' | 'siteId' | 'name' | 'scale' | 'version' | 'rows'> &
   Partial<IperVersion>;
+
+const HEADING_FIELDS = ['companyId', 'siteId', 'name', 'scale'] as const;
 
 const levelTones: Record<RiskLevel, Tone> = {
   tolerable: 'green',
@@ -80,6 +83,16 @@ export async function matrixSheets(
   ]);
 }
 
+/** The last published version while the working copy equals it, and otherwise the working copy. */
+async function readCurrentVersion(scope: Scope, matrix: MatrixRow): Promise<Exported> {
+  const content = { ...pick(matrix, HEADING_FIELDS), rows: await rowsOf(scope, matrix) };
+  const [published] = await findAllOwned(scope, IperVersions, {
+    where: { matrixId: matrix.id, version: matrix.version - 1 },
+  });
+  if (published && isDeepStrictEqual(pick(published, [...HEADING_FIELDS, 'rows']), content)) return published;
+  return { ...content, version: matrix.version };
+}
+
 export async function exportMatrix(
   call: Call,
   { id, input: { versionId } }: Arguments<{ versionId?: string }>,
@@ -87,7 +100,7 @@ export async function exportMatrix(
   const matrix = await findOwned(call, IperMatrices, id);
   const exported = versionId
     ? await findOwned(call, IperVersions, versionId, { where: { matrixId: id } })
-    : { ...pick(matrix, ['companyId', 'siteId', 'name', 'scale', 'version']), rows: await rowsOf(call, matrix) };
+    : await readCurrentVersion(call, matrix);
   const file = await storeWorkbook(call, `${exported.name} v${exported.version}`, await matrixSheets(call, exported));
   await holdFiles(call, [{ entityType: 'iper_matrix', entityId: id, fileKeys: [file.fileKey] }]);
   return file;
