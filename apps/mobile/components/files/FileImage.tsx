@@ -31,7 +31,6 @@ export function FileImage({ fileKey, label, full = false, fit = 'cover', style }
           accessible
           accessibilityLabel={label}
           contentFit={fit}
-          allowDownscaling={!full}
           onLoad={() => setShownWhile((before) => before ?? online)}
           style={StyleSheet.absoluteFill}
         />

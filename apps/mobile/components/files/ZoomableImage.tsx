@@ -1,6 +1,6 @@
 import type { Extent } from '@treile/domain';
 import { useState, type ReactElement } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import { PanZoom } from '@/components/ui/PanZoom';
 import { VIEWPORT_MARGIN } from '@/components/ui/viewport';
 import { FileImage } from './FileImage';
@@ -8,6 +8,18 @@ import { FileImage } from './FileImage';
 interface ZoomableImageProps {
   fileKey: string;
   label: string;
+}
+
+/** Phones decode an image at its layout size. A larger layout, scaled back down, keeps detail for zooming. */
+const OVERSAMPLING = 2;
+
+function getImageStyle({ width, height }: Extent): ViewStyle {
+  return {
+    width: width * OVERSAMPLING,
+    height: height * OVERSAMPLING,
+    transform: [{ scale: 1 / OVERSAMPLING }],
+    transformOrigin: 'left top',
+  };
 }
 
 /** The original image, fitted to the available space until the user zooms. */
@@ -19,7 +31,7 @@ export function ZoomableImage({ fileKey, label }: ZoomableImageProps): ReactElem
     <View style={{ flex: 1 }} onLayout={measureFrame}>
       {size && (
         <PanZoom size={size}>
-          <FileImage fileKey={fileKey} label={label} full fit="contain" style={size} />
+          <FileImage fileKey={fileKey} label={label} full fit="contain" style={getImageStyle(size)} />
         </PanZoom>
       )}
     </View>
