@@ -14,7 +14,7 @@ export const mailDecline: Job = {
       scope,
       `SELECT DISTINCT email FROM timeline_entries JOIN users ON users.id = actor_id
        WHERE timeline_entries.org_id = $orgId AND entity_id = $targetId AND action = 'link_sent'
-         AND data ->> 'signerName' = $signerName AND active`,
+         AND data ->> 'signerName' = $signerName AND data -> 'own' IS NULL AND active`,
       { orgId, targetId, signerName },
     );
     for (const { email } of senders) {
