@@ -39,11 +39,11 @@ const oddValues: unknown[] = [
   DEEP,
 ];
 
-function getStorageLocations(value: unknown, path: string[] = []): string[][] {
+function listValuePaths(value: unknown, path: string[] = []): string[][] {
   return [
     path,
     ...(value && typeof value === 'object'
-      ? Object.entries(value).flatMap(([key, inner]) => getStorageLocations(inner, [...path, key]))
+      ? Object.entries(value).flatMap(([key, inner]) => listValuePaths(inner, [...path, key]))
       : []),
   ];
 }
@@ -55,7 +55,7 @@ export function withValue(source: any, [key, ...rest]: string[], value: unknown)
 
 /** JSON texts of a good body with one place spoiled. FUZZ_RUNS asks for more than the usual few. */
 export function malformedBodies(body: object, fieldNames: string[], seed: number): string[] {
-  const places = [...getStorageLocations(body), ...[...fieldNames, 'unheardOf'].map((name) => [name])];
+  const places = [...listValuePaths(body), ...[...fieldNames, 'unheardOf'].map((name) => [name])];
   const numRuns = Math.min(
     places.length * oddValues.length,
     Number(process.env.FUZZ_RUNS ?? Math.min(5, places.length)),
