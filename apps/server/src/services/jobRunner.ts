@@ -85,6 +85,7 @@ export async function runJobs(services: Services, jobs: Job[], routines: Routine
   }
   const warn = (error: Error): void => logger.warn(`Jobs are waiting for the database: ${error.message}`);
 
+  // graphile-worker requires both listeners on a pool that it is given.
   pgPool.on('error', warn).on('connect', (client) => client.on('error', warn));
 
   await ensureRunner();

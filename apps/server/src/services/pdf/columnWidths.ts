@@ -3,6 +3,7 @@ const CHARACTER_WIDTH = 5.2;
 /** Dates, numbers and single words up to this width never wrap. */
 const MIN_WRAPPED_WIDTH = 72;
 
+// Not the domain's `sumOf`: importing it would load all the domain's schemas into each PDF worker.
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
 export function estimateLineCount(text: string, width: number): number {
