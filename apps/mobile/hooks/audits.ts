@@ -1,10 +1,9 @@
 import {
-  addDays,
   auditContent,
   dotted,
   findingIdFor,
   fold,
-  USUAL_DAYS_TO_FIX,
+  getDefaultDueDate,
   type Answer,
   type AnswerEdit,
   type Audit,
@@ -114,7 +113,7 @@ export function setResult(auditId: string, itemId: string, result: Result): Prom
   return changeAnswer(auditId, itemId, (answer, { rootId, auditorId }) => {
     if (result !== 'fails') return { result };
     const ownerId = currentUserId() ?? auditorId;
-    const dueDate = addDays(today(), USUAL_DAYS_TO_FIX);
+    const dueDate = getDefaultDueDate(today());
     return {
       result,
       finding: answer?.finding ?? { id: findingIdFor(rootId, itemId), severity: 'medium', ownerId, dueDate },

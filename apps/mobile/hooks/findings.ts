@@ -1,10 +1,9 @@
 import {
   abridge,
-  addDays,
   daysBetween,
   findingState,
+  getDefaultDueDate,
   severityLabels,
-  USUAL_DAYS_TO_FIX,
   type Assignment,
   type CloseFindingInput,
   type CommentInput,
@@ -93,5 +92,5 @@ export function reopenFinding({ id }: Finding): Promise<Finding> {
 }
 
 export function useDefaultAssignment(): Assignment {
-  return { severity: 'medium', ownerId: useUser().id, dueDate: addDays(today(), USUAL_DAYS_TO_FIX) };
+  return { severity: 'medium', ownerId: useUser().id, dueDate: getDefaultDueDate(today()) };
 }

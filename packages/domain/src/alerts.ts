@@ -74,6 +74,14 @@ export function furthestState(current: AlertState, asked: AlertState): AlertStat
   return alertStates.indexOf(asked) > alertStates.indexOf(current) ? asked : current;
 }
 
+/** What changes in an alert when a finding or an accident is created from it. */
+export function getFollowUpChanges(
+  { state }: { state: AlertState },
+  link: { findingId: string } | { accidentId: string },
+): typeof link & { state: AlertState } {
+  return { ...link, state: furthestState(state, 'in_progress') };
+}
+
 export const alertWording: TimelineWording = {
   noun: 'la alerta',
   fields: {},

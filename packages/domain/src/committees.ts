@@ -145,3 +145,7 @@ export const meetingWording: TimelineWording = {
   },
   actions: { attendance_taken: () => ({ sentence: 'anotó la asistencia' }) },
 };
+
+export function hasSentMinutes({ minutes }: Meeting): boolean {
+  return minutes !== null && minutes.state !== 'draft';
+}

@@ -1,7 +1,7 @@
 import { object, type InferType } from 'yup';
 import { listQuerySchema } from './api';
 import type { Comment } from './comments';
-import { formatDay, type Day, type Instant } from './dates';
+import { addDays, formatDay, type Day, type Instant } from './dates';
 import { editOf, field } from './fields';
 import { limits } from './limits';
 import { labelledField, namedField, type TimelineWording } from './timeline/entry';
@@ -59,7 +59,11 @@ export const assignmentSchema = object({
 });
 export type Assignment = InferType<typeof assignmentSchema>;
 
-export const USUAL_DAYS_TO_FIX = 7;
+const DEFAULT_DAYS_TO_FIX = 7;
+
+export function getDefaultDueDate(today: Day): Day {
+  return addDays(today, DEFAULT_DAYS_TO_FIX);
+}
 
 export const findingFormSchema = assignmentSchema.shape({
   description: field.text(limits.noteLength).required('Escriba qué hay que hacer.'),

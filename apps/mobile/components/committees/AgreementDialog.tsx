@@ -1,4 +1,4 @@
-import { addDays, agreementSchema, USUAL_DAYS_TO_FIX, type Agreement } from '@treile/domain';
+import { agreementSchema, getDefaultDueDate, type Agreement } from '@treile/domain';
 import type { ReactElement } from 'react';
 import { OwnerField } from '@/components/findings/OwnerField';
 import { Button } from '@/components/ui/Button';
@@ -30,7 +30,7 @@ export function AgreementDialog({ agreement, onChange, onClose }: AgreementDialo
     save: finish,
   });
   const changeOwner = (ownerId: string): void => {
-    const defaultDueDate = ownerId ? addDays(today(), USUAL_DAYS_TO_FIX) : '';
+    const defaultDueDate = ownerId ? getDefaultDueDate(today()) : '';
     form.set({ ownerId, dueDate: form.values.dueDate || defaultDueDate });
   };
   return (

@@ -1,4 +1,4 @@
-import type { Meeting, Minutes } from '@treile/domain';
+import { hasSentMinutes, type Meeting, type Minutes } from '@treile/domain';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { LinkCard } from '@/components/ui/LinkCard';
@@ -10,8 +10,9 @@ interface AttendanceProps {
 }
 
 /** From the minutes once they are sent, since the committee's membership may have changed. */
-export function Attendance({ meeting: { committeeId, attendeeIds, minutes } }: AttendanceProps): ReactElement {
-  const isSent = minutes !== null && minutes.state !== 'draft';
+export function Attendance({ meeting }: AttendanceProps): ReactElement {
+  const { committeeId, attendeeIds, minutes } = meeting;
+  const isSent = hasSentMinutes(meeting);
   const sentMinutes = useRead<Minutes>(`/minutes/${minutes?.id}`, undefined, { enabled: isSent }).data;
   const currentMembers = useLocalRecord('committees', committeeId)?.members.map(({ id, name }) => ({
     name,

@@ -1,4 +1,4 @@
-import { formatInstant, meetingStateLabels } from '@treile/domain';
+import { formatInstant, hasSentMinutes, meetingStateLabels } from '@treile/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
@@ -26,7 +26,7 @@ export function MeetingScreen(): ReactElement {
   const [dialog, setDialog] = useState<'edit' | 'attendance' | 'minutes'>();
   if (!meeting) return <WaitingScreen title="Reunión" parent="/committees" {...loading} />;
   const { scheduledAt, place, agenda, state, attendeeIds, minutes } = meeting;
-  const isLocked = minutes !== null && minutes.state !== 'draft';
+  const isLocked = hasSentMinutes(meeting);
   const close = (): void => setDialog(undefined);
   const nextSteps = {
     scheduled: { label: 'Pasar lista', onPress: () => setDialog('attendance') },

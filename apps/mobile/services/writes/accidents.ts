@@ -2,7 +2,7 @@ import {
   accidentCreateSchema,
   accidentEditSchema,
   field,
-  furthestState,
+  getFollowUpChanges,
   newNode,
   nodeCreateSchema,
   nodeEditSchema,
@@ -38,10 +38,7 @@ const report: WriteKind<AccidentInput> = {
       id,
       workerName: view.get('workers', body.workerId ?? '')?.name ?? '',
     });
-    view.change('alerts', body.alertId ?? '', ({ state }) => ({
-      accidentId: id,
-      state: furthestState(state, 'in_progress'),
-    }));
+    view.change('alerts', body.alertId ?? '', (alert) => getFollowUpChanges(alert, { accidentId: id }));
   },
   fileKeys: photosIn,
 };

@@ -5,7 +5,7 @@ import {
   findingCreateSchema,
   findingEditSchema,
   findingFrom,
-  furthestState,
+  getFollowUpChanges,
   observationCreateSchema,
   type CloseFindingInput,
   type CommentInput,
@@ -69,7 +69,7 @@ const raise: WriteKind<FindingInput> = {
     if (!source || view.get('findings', id)) return;
     const cause = accident?.nodes.find((node) => node.id === body.causeNodeId);
     restateFindings(view, [], [findingFrom(id, body, source, cause?.text)], madeAt);
-    view.change('alerts', sourceId, ({ state }) => ({ findingId: id, state: furthestState(state, 'in_progress') }));
+    view.change('alerts', sourceId, (alert) => getFollowUpChanges(alert, { findingId: id }));
     view.change('accidents', sourceId, ({ actions }) => ({
       actions: [...actions.filter((other) => other.id !== id), { ...action, id }],
     }));

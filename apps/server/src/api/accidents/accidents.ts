@@ -1,6 +1,6 @@
 import {
   accidentFormSchema,
-  furthestState,
+  getFollowUpChanges,
   lacksWorker,
   NEEDS_WORKER,
   reportIdFor,
@@ -57,13 +57,7 @@ export async function reportAccident(call: WriteCall, { input }: Arguments<Accid
   if (input.alertId) {
     const alert = await lockAlert(call, input.alertId);
     if (alert.companyId !== input.companyId) throw problems.notFound();
-    await updateRecord(
-      call,
-      'alert',
-      alert,
-      { accidentId: id, state: furthestState(alert.state, 'in_progress') },
-      'became_accident',
-    );
+    await updateRecord(call, 'alert', alert, getFollowUpChanges(alert, { accidentId: id }), 'became_accident');
   }
   return id;
 }

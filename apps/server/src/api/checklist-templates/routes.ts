@@ -5,11 +5,12 @@ import {
   templateEditSchema,
   type TemplateInput,
 } from '@treile/domain';
-import { ChecklistTemplates, InspectionSchedules } from '../../database/models';
+import { ChecklistTemplates } from '../../database/models';
 import { read, write, type Arguments } from '../../http/endpoint';
 import type { WriteCall } from '../../services/context';
 import { problems } from '../../services/problem';
-import { archiving, createRecord, findAllOwned, lockOwned, updateRecord } from '../../services/records';
+import { archiving, createRecord, lockOwned, updateRecord } from '../../services/records';
+import { assertNotScheduled } from '../inspection-schedules/assertNotScheduled';
 import type { ApiModule } from '../module';
 import { builtInTemplates } from './built-in';
 import { listTemplates, readTemplate, usableTemplates } from './queries';
@@ -25,12 +26,10 @@ async function editTemplate(call: WriteCall, { id, input }: Arguments<Partial<Te
 
 /** A template is never deleted: a device may have started an audit from it offline. */
 async function archiveTemplate(call: WriteCall, args: Arguments<{ archived: boolean }>): Promise<void> {
-  const [schedule] = await findAllOwned(call, InspectionSchedules, {
-    where: { templateId: args.id, archivedAt: null },
-  });
-  if (schedule && args.input.archived)
-    throw problems.conflict(
-      'in_use',
+  if (args.input.archived)
+    await assertNotScheduled(
+      call,
+      { templateId: args.id },
       'Una inspección programada usa esta lista. Termínela o cámbiele la lista primero.',
     );
   await archiving('checklist_template', ChecklistTemplates)(call, args);

@@ -3,7 +3,7 @@ import {
   buildObservedFinding,
   canWithdrawFinding,
   findingFrom,
-  furthestState,
+  getFollowUpChanges,
   type FindingInput,
   type ObservationInput,
   type RaisedFinding,
@@ -41,14 +41,7 @@ export async function raiseFinding(call: WriteCall, { input }: Arguments<Finding
     ? await findOwned(call, CauseNodes, causeNodeId, { where: { accidentId: sourceId } })
     : undefined;
   await insertFinding(call, findingFrom(id, input, source, cause?.text));
-  if (alert)
-    await updateRecord(
-      call,
-      'alert',
-      alert,
-      { findingId: id, state: furthestState(alert.state, 'in_progress') },
-      'became_finding',
-    );
+  if (alert) await updateRecord(call, 'alert', alert, getFollowUpChanges(alert, { findingId: id }), 'became_finding');
   else call.log('accident', sourceId, 'action_added', { description: input.description });
   return id;
 }

@@ -8,22 +8,14 @@ import {
   type Site,
   type SiteInput,
 } from '@treile/domain';
-import { InspectionSchedules, Sites, type SiteRow } from '../../database/models';
+import { Sites, type SiteRow } from '../../database/models';
 import { read, write, type Arguments } from '../../http/endpoint';
 import { whoeverFinds } from '../../services/access';
 import type { Call, WriteCall } from '../../services/context';
 import { listPage } from '../../services/listPage';
-import { problems } from '../../services/problem';
-import {
-  archiving,
-  createRecord,
-  findAllOwned,
-  findOwned,
-  lockOwned,
-  onDuplicate,
-  updateRecord,
-} from '../../services/records';
+import { archiving, createRecord, findOwned, lockOwned, onDuplicate, updateRecord } from '../../services/records';
 import { findCompany, inVisibleCompany, presentSite } from '../companies/queries';
+import { assertNotScheduled } from '../inspection-schedules/assertNotScheduled';
 import type { ApiModule } from '../module';
 
 const repeatedName = onDuplicate('name', 'La empresa ya tiene un centro de trabajo con este nombre.');
@@ -56,9 +48,12 @@ async function editSite(call: WriteCall, { id, input }: Arguments<Partial<SiteIn
 }
 
 async function archiveSite(call: WriteCall, args: Arguments<{ archived: boolean }>): Promise<void> {
-  const [schedule] = await findAllOwned(call, InspectionSchedules, { where: { siteId: args.id, archivedAt: null } });
-  if (schedule && args.input.archived)
-    throw problems.conflict('in_use', 'Este centro tiene una inspección programada. Termínela primero.');
+  if (args.input.archived)
+    await assertNotScheduled(
+      call,
+      { siteId: args.id },
+      'Este centro tiene una inspección programada. Termínela primero.',
+    );
   await archiving('site', Sites)(call, args);
 }
 
